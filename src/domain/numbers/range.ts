@@ -1,0 +1,14 @@
+/** A closed interval: both `min` and `max` are valid values. */
+export interface Range {
+  readonly min: number;
+  readonly max: number;
+}
+
+export function clampToRange(value: number, range: Range): number {
+  'worklet';
+  return Math.min(range.max, Math.max(range.min, value));
+}
+
+export function isInRange(value: number, range: Range): boolean {
+  return value >= range.min && value <= range.max;
+}
