@@ -1,0 +1,5 @@
+import { VenueForm } from '../../components/venues/VenueForm';
+
+export default function NewVenueRoute() {
+  return <VenueForm />;
+}

@@ -1,0 +1,52 @@
+import { Image, type ImageContentFit } from 'expo-image';
+import { useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { useTheme } from '../../hooks/useTheme';
+import { Icon } from '../ui/Icon';
+
+interface CatchPhotoProps {
+  photoPath: string;
+  /** The accessibility label. */
+  label: string;
+  contentFit?: ImageContentFit;
+  style: StyleProp<ViewStyle>;
+}
+
+/** Shows a placeholder when the file is missing or unreadable. */
+export function CatchPhoto({ photoPath, label, contentFit = 'cover', style }: CatchPhotoProps) {
+  const { colors } = useTheme();
+  const { fileStore } = useServices();
+  const { photoStore } = useStores();
+  const [failedPhotoPath, setFailedPhotoPath] = useState<string | null>(null);
+  const isMissing = failedPhotoPath === photoPath;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={isMissing ? 'Photo missing' : label}
+      style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}
+    >
+      {isMissing ? (
+        <Icon name="image-off-outline" color="textMuted" />
+      ) : (
+        <Image
+          source={{ uri: fileStore.getImageUri(photoStore.getPhotoUri(photoPath)) }}
+          alt=""
+          // The disk cache would keep a copy after the catch is deleted.
+          cachePolicy="memory"
+          contentFit={contentFit}
+          recyclingKey={photoPath}
+          onError={() => setFailedPhotoPath(photoPath)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+});

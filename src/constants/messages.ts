@@ -1,0 +1,1 @@
+export const SAVE_ERROR_MESSAGE = 'Could not save — storage full?';

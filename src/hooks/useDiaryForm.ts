@@ -1,0 +1,101 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useRef, useState } from 'react';
+import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { AnyObjectSchema, ObjectSchema } from 'yup';
+
+import { playSaveHaptic } from '../services/haptics';
+import { navigateBack } from './navigateBack';
+import { useConfirmation } from './useConfirmation';
+
+export interface DiaryFormOptions<Values extends FieldValues> {
+  schema: ObjectSchema<Values>;
+  /** Read on mount only. An omitted field starts with its schema default, or null. */
+  initialValues: Partial<NoInfer<Values>>;
+  /** Commits the validated `values`. When it throws or rejects, the form stays open. */
+  onSave: (values: NoInfer<Values>) => unknown;
+  /** Leaves the form after the commit; the default navigates back. */
+  onSaved?: (values: NoInfer<Values>) => void;
+}
+
+export interface DiaryForm<Values extends FieldValues> extends UseFormReturn<Values> {
+  hasSaveError: boolean;
+  submitForm: () => Promise<void>;
+  /** Runs another write that ends the form, such as a delete, then `leaveForm` (default: back). */
+  commitAndLeave: (commitChange: () => unknown, leaveForm?: () => void) => Promise<void>;
+}
+
+/**
+ * A form whose values are stored values: metric, with null for an empty field.
+ * It saves at most once, reports a failed save, and asks before discarding changes.
+ */
+export function useDiaryForm<Values extends FieldValues>({
+  schema,
+  initialValues,
+  onSave,
+  onSaved = navigateBack,
+}: DiaryFormOptions<Values>): DiaryForm<Values> {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const [defaultValues] = useState(() => createDefaultValues(schema, initialValues));
+  const form = useForm<Values>({
+    defaultValues,
+    resolver: yupResolver(schema as AnyObjectSchema),
+  });
+  const [hasSaveError, setHasSaveError] = useState(false);
+  const statusRef = useRef<'editing' | 'committing' | 'committed'>('editing');
+
+  usePreventRemove(form.formState.isDirty, ({ data }) => {
+    if (statusRef.current === 'committed') return navigation.dispatch(data.action);
+    if (statusRef.current === 'committing') return;
+    requestConfirmation({
+      title: 'Discard your changes?',
+      message: 'What you entered here has not been saved.',
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep editing',
+      isDestructive: true,
+      onConfirm: () => navigation.dispatch(data.action),
+    });
+  });
+
+  async function commitAndLeave(commitChange: () => unknown, leaveForm = navigateBack) {
+    if (statusRef.current !== 'editing') return;
+    statusRef.current = 'committing';
+    try {
+      await commitChange();
+    } catch (error) {
+      console.warn('commitChange failed', error);
+      statusRef.current = 'editing';
+      setHasSaveError(true);
+      return;
+    }
+    statusRef.current = 'committed';
+    playSaveHaptic();
+    leaveForm();
+  }
+
+  function submitForm() {
+    Keyboard.dismiss();
+    return form.handleSubmit((values) =>
+      commitAndLeave(
+        () => onSave(values),
+        () => onSaved(values),
+      ),
+    )();
+  }
+
+  return { ...form, hasSaveError, submitForm, commitAndLeave };
+}
+
+function createDefaultValues<Values extends FieldValues>(
+  schema: ObjectSchema<Values>,
+  initialValues: Partial<Values>,
+) {
+  const entries = Object.entries(schema.getDefault()).map(([name, defaultValue]) => [
+    name,
+    initialValues[name] ?? defaultValue ?? null,
+  ]);
+  return Object.fromEntries(entries) as DefaultValues<Values>;
+}
