@@ -1,0 +1,13 @@
+import type { DiarySeed } from './demo/DiarySeed';
+
+declare global {
+  interface Window {
+    /** Set by a browser test before the page loads; the preview then runs in memory. */
+    previewSeed?: DiarySeed;
+    /** Failures that a browser test or a developer can switch on. */
+    previewFaults: {
+      setDiskFull(isDiskFull: boolean): void;
+      denyPermission(source: 'camera' | 'gallery'): void;
+    };
+  }
+}
