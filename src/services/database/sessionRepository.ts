@@ -1,4 +1,4 @@
-import type { SessionWithLocation } from '../../domain/session/session';
+import type { Discipline, SessionWithLocation } from '../../domain/session/session';
 import type { Database, SqlValue } from './Database';
 import { queryRows } from './rows';
 
@@ -29,4 +29,15 @@ export function findSession(
 
 export function findActiveSession(database: Database): SessionWithLocation | null {
   return querySessions(database, "WHERE sessions.status = 'active'", []).at(0) ?? null;
+}
+
+/** The session with the latest start, active or ended. */
+export function findLatestSession(database: Database): SessionWithLocation | null {
+  const latestIdSql =
+    'SELECT id FROM sessions ORDER BY unixepoch(startAt) DESC, rowid DESC LIMIT 1';
+  return querySessions(database, `WHERE sessions.id = (${latestIdSql})`, []).at(0) ?? null;
+}
+
+export function getDefaultDiscipline(database: Database): Discipline {
+  return findLatestSession(database)?.discipline ?? 'carp';
 }
