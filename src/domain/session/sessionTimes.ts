@@ -13,18 +13,13 @@ function formatLimit(limit: Timestamp, now: Timestamp): string {
   return `${formatDate(limit, now)} ${formatClockTime(limit)}`;
 }
 
-/** The earliest `endAt` that excludes no entry. */
-function getMinEndTime(startAt: Timestamp, timeline: Timeline): Timestamp {
-  return timeline.at(-1)?.at ?? startAt;
-}
-
 /** Returns `now`, unless the device clock has been set back before the start or the last entry. */
 export function getCurrentEndTime(
   startAt: Timestamp,
   timeline: Timeline,
   now: Timestamp,
 ): Timestamp {
-  const minEndAt = getMinEndTime(startAt, timeline);
+  const minEndAt = timeline.at(-1)?.at ?? startAt;
   return isAfter(minEndAt, now) ? minEndAt : now;
 }
 
@@ -50,16 +45,19 @@ export function getStartTimeError(
   return `Start no later than your first entry, ${formatLimit(firstEntry.at, now)}`;
 }
 
-/** Returns the message for an `endAt` after `now` or before the last entry, otherwise null. */
+/** Returns the message for an invalid `endAt` of an ended session, otherwise null. */
 export function getEndTimeError(
-  endAt: Timestamp,
+  { startAt, endAt }: Pick<Session, 'startAt' | 'endAt'>,
   timeline: Timeline,
   now: Timestamp,
 ): string | null {
+  if (endAt === null) return 'Choose the time';
   if (isAfter(endAt, now)) return 'The end cannot be in the future';
   const lastEntry = timeline.at(-1);
-  if (!lastEntry || !isAfter(lastEntry.at, endAt)) return null;
-  return `End no earlier than your last entry, ${formatLimit(lastEntry.at, now)}`;
+  if (lastEntry && isAfter(lastEntry.at, endAt)) {
+    return `End no earlier than your last entry, ${formatLimit(lastEntry.at, now)}`;
+  }
+  return isAfter(startAt, endAt) ? 'The end cannot be before the start' : null;
 }
 
 /** Returns null, which means `startAt`, when edited times no longer include `matchStartAt`. */
