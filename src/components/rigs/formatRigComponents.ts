@@ -1,0 +1,40 @@
+import {
+  HOOK_BARB_LABELS,
+  LEAD_SYSTEM_LABELS,
+  LEAD_TYPE_LABELS,
+  PRESENTATION_LABELS,
+} from '../../data/rigLabels';
+import { RIG_PATTERN_GUIDES } from '../../data/rigPatterns';
+import { getTackleUnits, type MeasuredComponentName } from '../../domain/rigs/getTackleUnits';
+import type { RigComponents } from '../../domain/rigs/rigComponents';
+import { formatQuantity } from '../../domain/units/formatQuantity';
+import type { UnitSettings } from '../../domain/units/units';
+
+/** The display text of each component of `rig`, or null where it has no value. */
+export function formatRigComponents(
+  rig: RigComponents,
+  unitSettings: UnitSettings,
+): Record<keyof RigComponents, string | null> {
+  const units = getTackleUnits(unitSettings);
+
+  function formatMeasurement(name: MeasuredComponentName) {
+    const value = rig[name];
+    return value === null ? null : formatQuantity(value, units[name]);
+  }
+
+  return {
+    pattern: rig.pattern && RIG_PATTERN_GUIDES[rig.pattern].label,
+    hookPattern: rig.hookPattern,
+    hookSize: rig.hookSize === null ? null : String(rig.hookSize),
+    hookBarb: rig.hookBarb && HOOK_BARB_LABELS[rig.hookBarb],
+    hooklink: rig.hooklink,
+    hooklinkLengthCm: formatMeasurement('hooklinkLengthCm'),
+    breakingStrainLb: formatMeasurement('breakingStrainLb'),
+    hooklinkDiameterMm: formatMeasurement('hooklinkDiameterMm'),
+    leadSystem: rig.leadSystem && LEAD_SYSTEM_LABELS[rig.leadSystem],
+    leadType: rig.leadType && LEAD_TYPE_LABELS[rig.leadType],
+    leadWeightG: formatMeasurement('leadWeightG'),
+    leader: rig.leader,
+    presentation: rig.presentation && PRESENTATION_LABELS[rig.presentation],
+  };
+}
