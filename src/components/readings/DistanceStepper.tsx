@@ -1,0 +1,43 @@
+import { formatWrapsMagnitude } from '../../domain/geometry/formatPosition';
+import { WRAPS_RANGE } from '../../domain/geometry/position';
+import type { Range } from '../../domain/numbers/range';
+import { getDistanceStepScale, type SwimMeasurement } from '../../domain/readings/stepScales';
+import { formatLength, formatLengthMagnitude } from '../../domain/units/formatLength';
+import { useSetting } from '../../hooks/useSetting';
+import { Stepper, type StepperProps } from '../ui/Stepper';
+
+interface DistanceStepperProps extends Pick<StepperProps, 'value' | 'hint' | 'onChange'> {
+  swim: SwimMeasurement;
+  stepWraps: number;
+  label?: string;
+  range?: Range;
+}
+
+/** `value` and `range` are in wraps, whatever `swim.distanceMode` displays. */
+export function DistanceStepper({
+  swim,
+  stepWraps,
+  label = 'Distance',
+  range = WRAPS_RANGE,
+  ...props
+}: DistanceStepperProps) {
+  const lengthUnit = useSetting('lengthUnit');
+  const distanceM = props.value * swim.wrapLengthM;
+  const texts =
+    swim.distanceMode === 'wraps'
+      ? {
+          valueText: formatWrapsMagnitude(props.value),
+          unitText: `${props.value === 1 ? 'wrap' : 'wraps'} · ${formatLength(distanceM, lengthUnit)}`,
+        }
+      : { valueText: formatLengthMagnitude(distanceM, lengthUnit), unitText: lengthUnit };
+  return (
+    <Stepper
+      {...props}
+      {...texts}
+      {...getDistanceStepScale(swim, lengthUnit, stepWraps)}
+      label={label}
+      range={range}
+      isMirrored={useSetting('isLeftHanded')}
+    />
+  );
+}
