@@ -1,0 +1,42 @@
+import type { FeedingEntry } from '../../domain/entries/feedingEntry';
+import { joinParts } from '../../domain/text/joinParts';
+import { formatDayAndTime } from '../../domain/time/formatTime';
+import { formatWeight } from '../../domain/units/formatWeight';
+import { useRow } from '../../hooks/useRow';
+import { useServices } from '../../hooks/useServices';
+import { useSetting } from '../../hooks/useSetting';
+import { describeFeeding } from '../entries/describeEntries';
+import { Button } from '../ui/Button';
+import { Field } from '../ui/Field';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
+import { RowGroup } from '../ui/RowGroup';
+
+export function LastFeedingCard({
+  feeding,
+  onRepeat,
+}: {
+  feeding: FeedingEntry;
+  onRepeat: () => void;
+}) {
+  const { clock } = useServices();
+  const weightUnit = useSetting('weightUnit');
+  const hotspot = useRow('hotspots', feeding.hotspotId);
+  return (
+    <Field label="Last feeding">
+      <RowGroup>
+        <ListRow
+          title={describeFeeding(feeding)}
+          subtitle={joinParts([
+            formatDayAndTime(feeding.at, clock.getTimestamp()),
+            hotspot?.label,
+            feeding.quantityKg !== null && formatWeight(feeding.quantityKg, weightUnit),
+          ])}
+          leading={<IconTile icon="grain" />}
+          numberOfLines={2}
+        />
+        <Button label="Same again" icon="repeat" variant="text" isCompact onPress={onRepeat} />
+      </RowGroup>
+    </Field>
+  );
+}
