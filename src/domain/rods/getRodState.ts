@@ -2,6 +2,7 @@ import type { BaitEntry } from '../entries/baitEntry';
 import { ROD_NUMBERS } from '../entries/entryFields';
 import type { Timeline, TimelineEntry } from '../entries/timeline';
 import type { RigEntry } from '../rigs/rigEntry';
+import { getSessionEndMs, type Session } from '../session/session';
 import { getInstantMs } from '../time/timestamp';
 
 export interface RodState {
@@ -10,7 +11,7 @@ export interface RodState {
   bait: BaitEntry | null;
   /** The hotspot of the latest cast. It is kept after a retrieve, as the target of a recast. */
   hotspotId: string | null;
-  /** The instant of the latest cast while the rod is fishing, otherwise null. */
+  /** The instant of the latest cast; null before the first cast and after a retrieve. */
   castAtMs: number | null;
   /** True from a catch or a lost fish until the next cast or retrieve. */
   isAwaitingRecast: boolean;
@@ -57,4 +58,27 @@ export function getRodState(timeline: Timeline, rodNo: number, instantMs = Infin
 export function listRodNumbersInUse(timeline: Timeline): number[] {
   const rodNumbers = new Set(timeline.map(getRodNumber));
   return ROD_NUMBERS.filter((rodNo) => rodNumbers.has(rodNo));
+}
+
+/** The latest state of each rod in use, by ascending rod number. */
+export function listRodStates(timeline: Timeline): RodState[] {
+  return listRodNumbersInUse(timeline).map((rodNo) => getRodState(timeline, rodNo));
+}
+
+/** Returns the lowest rod number that is not in `rods`, or null when all are in use. */
+export function findUnusedRodNumber(rods: readonly RodState[]): number | null {
+  return ROD_NUMBERS.find((rodNo) => rods.every((rod) => rod.rodNo !== rodNo)) ?? null;
+}
+
+/**
+ * The time from the latest cast to `instantMs`, given the rod's state at that instant.
+ * Returns null unless the rod is fishing: from a cast until its retrieve or the end of `session`.
+ */
+export function getTimeInWaterMs(
+  { castAtMs }: RodState,
+  session: Pick<Session, 'endAt'>,
+  instantMs: number,
+): number | null {
+  if (castAtMs === null || instantMs >= getSessionEndMs(session, Infinity)) return null;
+  return Math.max(0, instantMs - castAtMs);
 }

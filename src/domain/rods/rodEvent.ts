@@ -4,6 +4,7 @@ import { entryFields, ROD_NUMBER_RANGE } from '../entries/entryFields';
 import { defineEnum, defineInteger, defineNote, defineOptionalId } from '../validation/fields';
 
 export const ROD_EVENT_TYPES = ['cast', 'retrieve', 'lost_fish'] as const;
+export type RodEventType = (typeof ROD_EVENT_TYPES)[number];
 
 export const rodEventSchema = object({
   ...entryFields,

@@ -1,0 +1,6 @@
+import { listRodLines } from '../services/database/rodRepository';
+import { useDiaryQuery } from './useDiaryQuery';
+
+export function useRodLines(swimId: string) {
+  return useDiaryQuery(listRodLines, swimId);
+}
