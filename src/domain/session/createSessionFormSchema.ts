@@ -1,4 +1,4 @@
-import { object, string } from 'yup';
+import { object, string, type InferType } from 'yup';
 
 import type { Timeline } from '../entries/timeline';
 import type { Timestamp } from '../time/timestamp';
@@ -26,3 +26,5 @@ export function createSessionFormSchema(
     }),
   });
 }
+
+export type SessionFormValues = InferType<ReturnType<typeof createSessionFormSchema>>;

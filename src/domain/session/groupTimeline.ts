@@ -2,7 +2,7 @@ import type { Timeline, TimelineEntry } from '../entries/timeline';
 import { applyRodEntry, createRodState, type RodState } from '../rods/getRodState';
 import { getLocalDate, type LocalDate } from '../time/timestamp';
 
-export interface TimelineDay {
+interface TimelineDay {
   /** The recorded date, which does not depend on the device's time zone. */
   date: LocalDate;
   /** Each group is one entry, or a run of consecutive tallied fish and recasts. Oldest first. */
@@ -37,19 +37,22 @@ function groupAdjacent(
 ): TimelineEntry[][] {
   const groups: TimelineEntry[][] = [];
   entries.forEach((entry, index) => {
-    if (index > 0 && areInSameGroup(entries[index - 1], entry)) groups[groups.length - 1].push(entry);
+    if (index > 0 && areInSameGroup(entries[index - 1], entry))
+      groups[groups.length - 1].push(entry);
     else groups.push([entry]);
   });
   return groups;
 }
 
 /** Oldest day first. A run does not continue past midnight. */
-export function groupTimeline(timeline: Timeline): TimelineDay[] {
-  const recastIds = findRecastIds(timeline);
+export function groupTimeline(timeline: Timeline, recastIds: ReadonlySet<string>): TimelineDay[] {
   return groupAdjacent(timeline, (a, b) => getLocalDate(a.at) === getLocalDate(b.at)).map(
     (entries) => ({
       date: getLocalDate(entries[0].at),
-      groups: groupAdjacent(entries, (a, b) => isFoldable(a, recastIds) && isFoldable(b, recastIds)),
+      groups: groupAdjacent(
+        entries,
+        (a, b) => isFoldable(a, recastIds) && isFoldable(b, recastIds),
+      ),
     }),
   );
 }

@@ -12,9 +12,7 @@ interface Offset {
 }
 
 /** The photo is scaled about its centre, which then lies at (x, y). */
-export interface PhotoTransform extends Offset {
-  scale: number;
-}
+type PhotoTransform = Record<'scale' | 'x' | 'y', number>;
 
 export const FITTED_TRANSFORM: PhotoTransform = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;

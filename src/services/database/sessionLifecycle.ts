@@ -4,7 +4,7 @@ import { getCurrentEndTime, isWithinResumeWindow } from '../../domain/session/se
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { Database } from './Database';
 import { getTimeline, saveEntry } from './entryRepository';
-import { saveRow } from './rows';
+import { findRow, saveRow } from './rows';
 import { findActiveSession, findLatestSession, getDefaultDiscipline } from './sessionRepository';
 
 // The status transitions of a session. Call each write inside a transaction.
@@ -37,16 +37,20 @@ export function findResumableSession(
   return isWithinResumeWindow(session.endAt, nowMs) ? session : null;
 }
 
-/** Records a retrieve at `session.endAt` for each fishing rod, so that the break is not rod time. */
-export function resumeSession(database: Database, session: Session, createId: () => string): void {
-  if (session.endAt === null) throw new Error(`Cannot resume session ${session.id}: endAt is null`);
+/**
+ * Records a retrieve at the old `endAt` for each fishing rod, so that the break is not rod time.
+ * Does nothing unless `sessionId` names an ended session.
+ */
+export function resumeSession(database: Database, sessionId: string, createId: () => string): void {
+  const session = findRow(database, 'sessions', sessionId);
+  if (!session?.endAt) return;
   const timeline = getTimeline(database, session.id);
   for (const rodNo of listRodNumbersInUse(timeline)) {
     const { castAtMs, hotspotId } = getRodState(timeline, rodNo);
     if (castAtMs === null) continue;
     saveEntry(database, 'rod', {
       id: createId(),
-      sessionId: session.id,
+      sessionId,
       at: session.endAt,
       type: 'retrieve',
       rodNo,
