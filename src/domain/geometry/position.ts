@@ -32,5 +32,7 @@ export function convertToPolarPosition({ xM, yM }: Point, wrapLengthM: number): 
 }
 
 export function getDistanceM(first: Point, second: Point): number {
-  return Math.hypot(first.xM - second.xM, first.yM - second.yM);
+  const offsetXM = first.xM - second.xM;
+  const offsetYM = first.yM - second.yM;
+  return Math.sqrt(offsetXM * offsetXM + offsetYM * offsetYM);
 }

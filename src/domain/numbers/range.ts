@@ -12,3 +12,8 @@ export function clampToRange(value: number, range: Range): number {
 export function isInRange(value: number, range: Range): boolean {
   return value >= range.min && value <= range.max;
 }
+
+/** The smallest range that contains the non-empty `values`. */
+export function getRange(values: readonly number[]): Range {
+  return { min: Math.min(...values), max: Math.max(...values) };
+}
