@@ -28,18 +28,23 @@ export async function createPreviewServices(): Promise<Services> {
     ? await openPersistentDatabase(sqlJs)
     : createSqlJsDatabase(new sqlJs.Database());
   const fileStore = isPersistent ? await openPersistentFileStore() : createMemoryFileStore();
+  const archiver = createMemoryArchiver(fileStore);
   const photoPicker = createBrowserPhotoPicker(fileStore);
   for (const seed of seeds) await loadSeed(database, fileStore, seed);
 
   window.previewFaults = {
     setDiskFull: (isDiskFull) => (database.isDiskFull = isDiskFull),
+    stallArchiver() {
+      archiver.zipDirectory = archiver.unzipArchive = (_sourceUri, _destinationUri, onProgress) =>
+        new Promise(() => onProgress(0.4));
+    },
     denyPermission: (source) => photoPicker.deniedSources.add(source),
   };
 
   return {
     database,
     fileStore: { ...fileStore, getImageUri: createImageUriGetter(fileStore) },
-    archiver: createMemoryArchiver(fileStore),
+    archiver,
     photoPicker,
     documentPicker: createBrowserDocumentPicker(fileStore),
     shareSheet: createBrowserShareSheet(fileStore),

@@ -7,6 +7,8 @@ declare global {
     /** Failures that a browser test or a developer can switch on. */
     previewFaults: {
       setDiskFull(isDiskFull: boolean): void;
+      /** Makes zipping and unzipping stop at 40%. */
+      stallArchiver(): void;
       denyPermission(source: 'camera' | 'gallery'): void;
     };
   }

@@ -18,6 +18,8 @@ export interface DiaryFormOptions<Values extends FieldValues> {
   onSave: (values: NoInfer<Values>) => unknown;
   /** Leaves the form after the commit; the default navigates back. */
   onSaved?: (values: NoInfer<Values>) => void;
+  /** Called when the angler confirms discarding the changes. */
+  onDiscard?: () => void;
 }
 
 export interface DiaryForm<Values extends FieldValues> extends UseFormReturn<Values> {
@@ -36,6 +38,7 @@ export function useDiaryForm<Values extends FieldValues>({
   initialValues,
   onSave,
   onSaved = navigateBack,
+  onDiscard,
 }: DiaryFormOptions<Values>): DiaryForm<Values> {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -56,7 +59,10 @@ export function useDiaryForm<Values extends FieldValues>({
       confirmLabel: 'Discard',
       cancelLabel: 'Keep editing',
       isDestructive: true,
-      onConfirm: () => navigation.dispatch(data.action),
+      onConfirm: () => {
+        onDiscard?.();
+        navigation.dispatch(data.action);
+      },
     });
   });
 

@@ -1,23 +1,9 @@
 import { dequal } from 'dequal';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { Database } from '../services/database/Database';
+import { useFocusedRevision } from './useFocusedRevision';
 import { useServices } from './useServices';
-import { useStores } from './useStores';
-
-/** Follows the revision counter only while the screen is focused. */
-function useFocusedRevision(): number {
-  const { revisionStore } = useStores();
-  const [revision, setRevision] = useState(revisionStore.getState);
-  useFocusEffect(
-    useCallback(() => {
-      setRevision(revisionStore.getState());
-      return revisionStore.subscribe((nextRevision) => setRevision(nextRevision));
-    }, [revisionStore]),
-  );
-  return revision;
-}
 
 /**
  * Returns `query(database, ...queryArguments)`, and runs it again after a commit or a change of

@@ -10,8 +10,13 @@ export function createQueryStore<Result>(
 ): StoreApi<Result> {
   const store = createStore(runQuery);
   revisionStore.subscribe(() => {
-    const result = runQuery();
-    if (!dequal(result, store.getState())) store.setState(result, true);
+    try {
+      const result = runQuery();
+      if (!dequal(result, store.getState())) store.setState(result, true);
+    } catch (error) {
+      // The write is committed by now, so a failed read must not be reported as a failed save.
+      console.warn('runQuery failed after a commit', error);
+    }
   });
   return store;
 }

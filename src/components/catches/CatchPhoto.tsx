@@ -1,4 +1,4 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageProps } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
@@ -7,16 +7,15 @@ import { useStores } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 
-interface CatchPhotoProps {
+interface CatchPhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
   photoPath: string;
   /** The accessibility label. */
   label: string;
-  contentFit?: ImageContentFit;
   style: StyleProp<ViewStyle>;
 }
 
 /** Shows a placeholder when the file is missing or unreadable. */
-export function CatchPhoto({ photoPath, label, contentFit = 'cover', style }: CatchPhotoProps) {
+export function CatchPhoto({ photoPath, label, style, ...imageProps }: CatchPhotoProps) {
   const { colors } = useTheme();
   const { fileStore } = useServices();
   const { photoStore } = useStores();
@@ -33,11 +32,11 @@ export function CatchPhoto({ photoPath, label, contentFit = 'cover', style }: Ca
         <Icon name="image-off-outline" color="textMuted" />
       ) : (
         <Image
+          {...imageProps}
           source={{ uri: fileStore.getImageUri(photoStore.getPhotoUri(photoPath)) }}
           alt=""
           // The disk cache would keep a copy after the catch is deleted.
           cachePolicy="memory"
-          contentFit={contentFit}
           recyclingKey={photoPath}
           onError={() => setFailedPhotoPath(photoPath)}
           style={StyleSheet.absoluteFill}

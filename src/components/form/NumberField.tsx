@@ -19,6 +19,7 @@ export interface NumberFieldProps<Values extends FieldValues> extends BoundField
   notation: NumberNotation;
   placeholder?: string;
   autoFocus?: boolean;
+  isLarge?: boolean;
 }
 
 /**
@@ -34,6 +35,7 @@ export function NumberField<Values extends FieldValues>({
   notation,
   placeholder,
   autoFocus,
+  isLarge,
 }: NumberFieldProps<Values>) {
   const {
     field: { ref, onChange, ...field },
@@ -98,6 +100,7 @@ export function NumberField<Values extends FieldValues>({
               aria-label={notation.symbols.length === 1 ? label : `${label}, ${symbol}`}
               autoFocus={autoFocus && index === 0}
               inputMode="decimal"
+              isLarge={isLarge}
               placeholder={placeholder}
               suffix={symbol}
               value={texts[index]}

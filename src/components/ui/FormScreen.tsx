@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import {
@@ -23,12 +24,15 @@ const FOCUSED_INPUT_CLEARANCE = 2 * SIZES.largeTouchTarget + SIZES.touchTarget;
 interface FormScreenProps<Values extends FieldValues> extends Omit<StackScreenProps, 'footer'> {
   form: DiaryForm<Values>;
   saveLabel?: string;
+  /** Pinned above the scrolling fields while the keyboard is closed. */
+  preview?: ReactNode;
 }
 
 /** A keyboard-aware form with a pinned Save button and the form's errors above it. */
 export function FormScreen<Values extends FieldValues>({
   form,
   saveLabel = 'Save',
+  preview,
   children,
   ...props
 }: FormScreenProps<Values>) {
@@ -38,6 +42,7 @@ export function FormScreen<Values extends FieldValues>({
   const { errors } = useFormState({ control: form.control });
   return (
     <StackScreen {...props}>
+      {preview && !isKeyboardVisible && <Column style={styles.preview}>{preview}</Column>}
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
@@ -72,6 +77,7 @@ export function FormScreen<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  preview: { paddingHorizontal: GUTTER, paddingBottom: SPACING.sm },
   fields: { paddingHorizontal: GUTTER, paddingTop: SPACING.sm, paddingBottom: SPACING.xl },
   footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, borderTopWidth: SIZES.border },
 });

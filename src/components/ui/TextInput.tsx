@@ -20,10 +20,20 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'on
   /** A unit symbol shown after the text. */
   suffix?: string;
   hasError?: boolean;
+  /** For the main figure of a form. */
+  isLarge?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextInput({ icon, suffix, hasError, style, onBlur, ...props }: TextInputProps) {
+export function TextInput({
+  icon,
+  suffix,
+  hasError,
+  isLarge,
+  style,
+  onBlur,
+  ...props
+}: TextInputProps) {
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.primary : colors.border;
@@ -49,7 +59,12 @@ export function TextInput({ icon, suffix, hasError, style, onBlur, ...props }: T
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, props.multiline && styles.multiline, { color: colors.text }]}
+        style={[
+          styles.input,
+          isLarge && styles.large,
+          props.multiline && styles.multiline,
+          { color: colors.text },
+        ]}
       />
       {suffix ? <Text color="textMuted">{suffix}</Text> : null}
     </Row>
@@ -69,6 +84,11 @@ const styles = StyleSheet.create({
     // The border of the box is the focus indicator.
     outlineStyle: 'solid',
     outlineWidth: 0,
+  },
+  large: {
+    paddingVertical: SPACING.xs,
+    fontFamily: FONTS.bold,
+    fontSize: TYPOGRAPHY.value.fontSize,
   },
   multiline: { minHeight: 2 * SIZES.touchTarget, textAlignVertical: 'top' },
 });

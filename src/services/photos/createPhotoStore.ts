@@ -3,6 +3,7 @@ import type { Services } from '../Services';
 
 /** The private photo directory. A `photoPath` is a file name inside it. */
 export interface PhotoStore {
+  readonly directoryUri: string;
   getPhotoUri(photoPath: string): string;
   /**
    * Moves a file into the directory under a new name and returns that name. Call it inside
@@ -51,5 +52,5 @@ export function createPhotoStore({
     }).catch((error: unknown) => console.warn('deleteUnreferencedPhotos failed', error));
   }
 
-  return { getPhotoUri, addPhoto, runExclusive, deleteUnreferencedPhotos };
+  return { directoryUri, getPhotoUri, addPhoto, runExclusive, deleteUnreferencedPhotos };
 }
