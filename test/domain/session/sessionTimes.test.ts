@@ -65,15 +65,16 @@ describe('snapToLastEntry', () => {
 });
 
 describe('getValidMatchStartAt', () => {
-  const session = { startAt: createTimestamp('08:00:00'), endAt: createTimestamp('14:00:00') };
+  const startAt = createTimestamp('08:00:00');
 
-  it('keeps a matchStartAt within the session', () => {
+  it('keeps a matchStartAt after startAt', () => {
     const matchStartAt = createTimestamp('09:00:00');
-    expect(getValidMatchStartAt({ ...session, matchStartAt })).toBe(matchStartAt);
+    expect(getValidMatchStartAt({ startAt, matchStartAt })).toBe(matchStartAt);
   });
 
-  it.each(['07:59:00', '14:01:00'])('clears a matchStartAt of %s', (time) => {
-    expect(getValidMatchStartAt({ ...session, matchStartAt: createTimestamp(time) })).toBeNull();
+  it('clears a matchStartAt before startAt', () => {
+    const matchStartAt = createTimestamp('07:59:00');
+    expect(getValidMatchStartAt({ startAt, matchStartAt })).toBeNull();
   });
 });
 

@@ -1,0 +1,5 @@
+import { PastTripForm } from '../../components/session/PastTripForm';
+
+export default function PastTripRoute() {
+  return <PastTripForm />;
+}

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { TRANSITION_DURATION_MS } from '../../constants/theme';
+import {
+  constrainPhoto,
+  FITTED_TRANSFORM,
+  zoomPhoto,
+  type Size,
+} from '../../domain/session/photoZoom';
+import { useTheme } from '../../hooks/useTheme';
+import { CatchPhoto } from '../catches/CatchPhoto';
+import { layoutStyles } from '../ui/layout';
+
+const DOUBLE_TAP_SCALE = 3;
+const MIN_SWIPE_DISTANCE = 64;
+const TIMING_CONFIG = { duration: TRANSITION_DURATION_MS };
+
+interface ZoomablePhotoProps {
+  photoPath: string;
+  /** The accessibility label. */
+  label: string;
+  frame: Size;
+  /** `indexStep` is 1 after a swipe to the left and −1 after one to the right. */
+  onSwipe: (indexStep: number) => void;
+}
+
+/** A pinch or a double tap zooms. A drag moves a zoomed photo, and swipes a fitted one. */
+export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhotoProps) {
+  const { colors } = useTheme();
+  const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
+  const transform = useSharedValue(FITTED_TRANSFORM);
+
+  const getZoomedTransform = (scale: number, frameX: number, frameY: number) => {
+    'worklet';
+    const focus = { x: frameX - frame.width / 2, y: frameY - frame.height / 2 };
+    return constrainPhoto(zoomPhoto(transform.get(), scale, focus), frame, aspectRatio);
+  };
+
+  const pinchGesture = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+    transform.set(getZoomedTransform(transform.get().scale * scaleChange, focalX, focalY));
+  });
+
+  const doubleTapGesture = Gesture.Tap()
+    .numberOfTaps(2)
+    .onStart(({ x, y }) => {
+      const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      transform.set(withTiming(getZoomedTransform(scale, x, y), TIMING_CONFIG));
+    });
+
+  const panGesture = Gesture.Pan()
+    .withTestId('photo-pan')
+    .maxPointers(1)
+    .onChange(({ changeX, changeY }) => {
+      const { scale, x, y } = transform.get();
+      const movedTransform = { scale, x: x + changeX, y: y + changeY };
+      transform.set(
+        scale > 1
+          ? constrainPhoto(movedTransform, frame, aspectRatio)
+          : { ...movedTransform, y: 0 },
+      );
+    })
+    .onEnd(({ translationX }, isCompleted) => {
+      if (transform.get().scale > 1) return;
+      transform.set(withTiming(FITTED_TRANSFORM, TIMING_CONFIG));
+      if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
+        scheduleOnRN(onSwipe, -Math.sign(translationX));
+      }
+    });
+
+  const transformStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = transform.get();
+    return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
+  });
+
+  return (
+    <GestureDetector
+      gesture={Gesture.Race(doubleTapGesture, Gesture.Simultaneous(pinchGesture, panGesture))}
+    >
+      <View collapsable={false} style={styles.frame}>
+        <Animated.View style={[layoutStyles.fill, transformStyle]}>
+          <CatchPhoto
+            photoPath={photoPath}
+            label={label}
+            contentFit="contain"
+            allowDownscaling={false}
+            onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+            style={[layoutStyles.fill, { backgroundColor: colors.background }]}
+          />
+        </Animated.View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
