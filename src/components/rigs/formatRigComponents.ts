@@ -5,7 +5,7 @@ import {
   PRESENTATION_LABELS,
 } from '../../data/rigLabels';
 import { RIG_PATTERN_GUIDES } from '../../data/rigPatterns';
-import { getTackleUnits, type MeasuredComponentName } from '../../domain/rigs/getTackleUnits';
+import { getTackleUnits, type NumericComponentName } from '../../domain/rigs/getTackleUnits';
 import type { RigComponents } from '../../domain/rigs/rigComponents';
 import { formatQuantity } from '../../domain/units/formatQuantity';
 import type { UnitSettings } from '../../domain/units/units';
@@ -17,7 +17,7 @@ export function formatRigComponents(
 ): Record<keyof RigComponents, string | null> {
   const units = getTackleUnits(unitSettings);
 
-  function formatMeasurement(name: MeasuredComponentName) {
+  function formatNumber(name: NumericComponentName) {
     const value = rig[name];
     return value === null ? null : formatQuantity(value, units[name]);
   }
@@ -25,15 +25,15 @@ export function formatRigComponents(
   return {
     pattern: rig.pattern && RIG_PATTERN_GUIDES[rig.pattern].label,
     hookPattern: rig.hookPattern,
-    hookSize: rig.hookSize === null ? null : String(rig.hookSize),
+    hookSize: formatNumber('hookSize'),
     hookBarb: rig.hookBarb && HOOK_BARB_LABELS[rig.hookBarb],
     hooklink: rig.hooklink,
-    hooklinkLengthCm: formatMeasurement('hooklinkLengthCm'),
-    breakingStrainLb: formatMeasurement('breakingStrainLb'),
-    hooklinkDiameterMm: formatMeasurement('hooklinkDiameterMm'),
+    hooklinkLengthCm: formatNumber('hooklinkLengthCm'),
+    breakingStrainLb: formatNumber('breakingStrainLb'),
+    hooklinkDiameterMm: formatNumber('hooklinkDiameterMm'),
     leadSystem: rig.leadSystem && LEAD_SYSTEM_LABELS[rig.leadSystem],
     leadType: rig.leadType && LEAD_TYPE_LABELS[rig.leadType],
-    leadWeightG: formatMeasurement('leadWeightG'),
+    leadWeightG: formatNumber('leadWeightG'),
     leader: rig.leader,
     presentation: rig.presentation && PRESENTATION_LABELS[rig.presentation],
   };

@@ -1,7 +1,12 @@
 import type { Catch } from '../../domain/catches/catch';
+import type { RigComponents } from '../../domain/rigs/rigComponents';
 import type { RigTemplate } from '../../domain/rigs/rigTemplate';
 import type { Discipline } from '../../domain/session/session';
+import { deduplicateTexts } from '../../domain/text/normalizeText';
 import type { Database } from './Database';
+
+/** Bounds the cost of the suggestion queries in a large diary. */
+const RECENT_RIG_ENTRY_COUNT = 100;
 
 export interface RigRecord {
   landedCount: number;
@@ -65,4 +70,44 @@ export function listRigCatches(
      ORDER BY unixepoch(at) DESC, sequence DESC LIMIT ?`,
     [rigTemplateId, limit],
   );
+}
+
+/** Omits the templates that have no catch. */
+export function countCatchesByTemplateId(database: Database): Map<string, number> {
+  const rows = database.getAllSync<{ rigTemplateId: string; catchCount: number }>(
+    `SELECT rigTemplateId, count(*) AS catchCount FROM catches
+     WHERE rigTemplateId IS NOT NULL GROUP BY rigTemplateId`,
+    [],
+  );
+  return new Map(rows.map(({ rigTemplateId, catchCount }) => [rigTemplateId, catchCount]));
+}
+
+/** The distinct values of a component in the latest entries and the templates, newest first. */
+export function listComponentValues<Name extends keyof RigComponents>(
+  database: Database,
+  columnName: Name,
+): NonNullable<RigComponents[Name]>[] {
+  const rows = database.getAllSync<{ value: NonNullable<RigComponents[Name]> }>(
+    `WITH recentEntries AS (
+       SELECT ${columnName} AS value, unixepoch(at) AS instant FROM rigEntries
+       ORDER BY unixepoch(at) DESC LIMIT ?
+     )
+     SELECT value FROM (
+       SELECT * FROM recentEntries
+       UNION ALL SELECT ${columnName}, unixepoch(createdAt) FROM rigTemplates
+     )
+     WHERE value IS NOT NULL GROUP BY value ORDER BY max(instant) DESC`,
+    [RECENT_RIG_ENTRY_COUNT],
+  );
+  return rows.map(({ value }) => value);
+}
+
+/** The names in the latest entries that have no template, newest first. */
+export function listTypedRigNames(database: Database): string[] {
+  const rows = database.getAllSync<{ rigName: string }>(
+    `SELECT rigName FROM rigEntries WHERE rigTemplateId IS NULL
+     ORDER BY unixepoch(at) DESC LIMIT ?`,
+    [RECENT_RIG_ENTRY_COUNT],
+  );
+  return deduplicateTexts(rows.map(({ rigName }) => rigName));
 }

@@ -1,0 +1,75 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { pickRigComponents } from '../domain/rigs/pickRigComponents';
+import type { RigEntry } from '../domain/rigs/rigEntry';
+import {
+  createTemplateSnapshot,
+  findTemplateIdByName,
+  getNewRigEntryValues,
+  rigEntryFormSchema,
+} from '../domain/rigs/rigEntryForm';
+import type { Session } from '../domain/session/session';
+import { getTimeline } from '../services/database/entryRepository';
+import { listRigTemplates } from '../services/database/rigRepository';
+import { saveRigEntries } from '../services/database/saveRigEntries';
+import { navigateBack } from './navigateBack';
+import { useDiaryQuery } from './useDiaryQuery';
+import { useEntryForm } from './useEntryForm';
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** The state of the Rig form. `usePutRigOnRod` sets the route parameters that it reads. */
+export function useRigEntryForm(session: Session, entry: RigEntry | null, rodNo: number | null) {
+  const services = useServices();
+  const { writeDiary } = useStores();
+  const navigation = useNavigation<NavigationProp<ParamListBase>>();
+  const params = useLocalSearchParams<{ rigTemplateId?: string; pickedTemplateId?: string }>();
+  const templates = useDiaryQuery(listRigTemplates, session.discipline);
+
+  function findTemplate(templateId: string | null | undefined) {
+    return templates.find(({ id }) => id === templateId) ?? null;
+  }
+
+  const [initialValues] = useState(() => {
+    if (entry) return { ...entry, rodNumbers: [entry.rodNo] };
+    const timeline = getTimeline(services.database, session.id);
+    return getNewRigEntryValues(
+      timeline,
+      session.discipline,
+      rodNo,
+      findTemplate(params.rigTemplateId),
+    );
+  });
+  const form = useEntryForm(session, {
+    schema: rigEntryFormSchema,
+    initialValues,
+    onSave: (values) => writeDiary(() => saveRigEntries(services, values, session.discipline)),
+    onSaved: () => (params.rigTemplateId ? router.dismissTo('/session') : navigateBack()),
+  });
+
+  /** Replaces the name and every component; a null `templateId` clears them. */
+  function selectTemplate(templateId: string | null) {
+    const template = findTemplate(templateId);
+    const snapshot = template
+      ? createTemplateSnapshot(template)
+      : { ...pickRigComponents({}), rigName: '', rigTemplateId: null };
+    form.reset({ ...form.getValues(), ...snapshot }, { keepDefaultValues: true });
+  }
+
+  function linkTemplateByName(rigName: string | null) {
+    const templateId = findTemplateIdByName(rigName ?? '', initialValues, templates);
+    form.setValue('rigTemplateId', templateId, { shouldDirty: true });
+  }
+
+  const consumePickedTemplate = useEffectEvent((templateId: string) => {
+    selectTemplate(templateId);
+    navigation.setParams({ pickedTemplateId: undefined });
+  });
+  useEffect(() => {
+    if (params.pickedTemplateId) consumePickedTemplate(params.pickedTemplateId);
+  }, [params.pickedTemplateId]);
+
+  return { form, templates, selectTemplate, linkTemplateByName };
+}
