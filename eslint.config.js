@@ -53,6 +53,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // These JSX elements are three objects, whose properties the DOM-based rule does not know.
+  { files: ['src/components/map/gl/*.tsx'], rules: { 'react/no-unknown-property': 'off' } },
   {
     files: ['src/{domain,data}/**/*.ts'],
     rules: {

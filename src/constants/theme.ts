@@ -79,6 +79,7 @@ export const BOTTOM_COLORS: Record<BottomType, string> = {
 export const MAP_COLORS = {
   dark: DARK_COLORS.background,
   light: '#FFFFFF',
+  labelBackground: '#06121EA6',
   hotspot: DARK_COLORS.hotspot,
 };
 
@@ -102,7 +103,13 @@ export const SIZES = {
   compactWindowHeight: 760,
 };
 
-export const OPACITIES = { pressed: 0.65, disabled: 0.4 };
+export const OPACITIES = {
+  pressed: 0.65,
+  disabled: 0.4,
+  contour: 0.3,
+  ring: 0.24,
+  unsurveyed: 0.16,
+};
 export const TRANSITION_DURATION_MS = 180;
 
 /** Android selects a weight by font family, not by fontWeight. */

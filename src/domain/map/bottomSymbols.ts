@@ -1,4 +1,5 @@
 import type { BottomType } from '../readings/reading';
+import type { ScreenPoint } from './viewport';
 
 type Outline = readonly (readonly [x: number, y: number])[];
 
@@ -11,7 +12,7 @@ function createRadialOutline(vertexCount: number, radii: readonly number[]): Out
   });
 }
 
-/** Polygons of about unit radius, with y pointing down. Every vertex is visible from the origin. */
+/** Polygons of about unit radius, with y pointing down. */
 export const BOTTOM_SYMBOL_OUTLINES: Record<BottomType, Outline> = {
   silt: createRadialOutline(14, [0.95]),
   // prettier-ignore
@@ -24,16 +25,26 @@ export const BOTTOM_SYMBOL_OUTLINES: Record<BottomType, Outline> = {
   rock: [[0, -1.1], [1.15, 0.9], [-1.15, 0.9]],
 };
 
-/** SVG path data for the symbol of `bottom`, centred on (`x`, `y`). */
+/** SVG path data with the symbol of `bottom` at each of `centres`. */
+export function getBottomSymbolsPath(
+  bottom: BottomType,
+  centres: readonly ScreenPoint[],
+  radius: number,
+): string {
+  const outline = BOTTOM_SYMBOL_OUTLINES[bottom];
+  const relativeMoves = outline.map(([x, y], index) => {
+    const [previousX, previousY] = outline[index - 1] ?? [0, 0];
+    return `${((x - previousX) * radius).toFixed(2)} ${((y - previousY) * radius).toFixed(2)}`;
+  });
+  const symbolPath = `m${relativeMoves.join('l')}z`;
+  return centres.map(({ x, y }) => `M${x.toFixed(1)} ${y.toFixed(1)}${symbolPath}`).join('');
+}
+
 export function getBottomSymbolPath(
   bottom: BottomType,
   x: number,
   y: number,
   radius: number,
 ): string {
-  const vertices = BOTTOM_SYMBOL_OUTLINES[bottom].map(
-    ([offsetX, offsetY]) =>
-      `${(x + offsetX * radius).toFixed(1)} ${(y + offsetY * radius).toFixed(1)}`,
-  );
-  return `M${vertices.join('L')}Z`;
+  return getBottomSymbolsPath(bottom, [{ x, y }], radius);
 }

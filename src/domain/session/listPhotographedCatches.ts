@@ -6,6 +6,8 @@ export type PhotographedCatch = Catch & { kind: 'catch'; photoPath: string };
 /** Newest first, as the timeline shows them. */
 export function listPhotographedCatches(timeline: Timeline): PhotographedCatch[] {
   return timeline
-    .filter((entry): entry is PhotographedCatch => entry.kind === 'catch' && entry.photoPath !== null)
+    .filter(
+      (entry): entry is PhotographedCatch => entry.kind === 'catch' && entry.photoPath !== null,
+    )
     .reverse();
 }

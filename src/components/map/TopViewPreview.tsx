@@ -1,0 +1,94 @@
+import { useDeferredValue, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { MAP_COLORS } from '../../constants/theme';
+import { convertToPoint, type PolarPosition } from '../../domain/geometry/position';
+import type { HotspotType } from '../../domain/hotspots/hotspot';
+import { layOutAnnotations } from '../../domain/map/layOutAnnotations';
+import { fitViewport, projectPoint, type Projection, type Size } from '../../domain/map/viewport';
+import { computeContourMap } from '../../domain/relief/computeContourMap';
+import { useRelief } from '../../hooks/useRelief';
+import { HotspotPin } from './HotspotPin';
+import { MapDot } from './MapDot';
+import { MapOverlay } from './MapOverlay';
+import type { MapContent } from './MapViewProps';
+import { mapStyles, MeasuredMap } from './MeasuredMap';
+import { ScreenLine } from './ScreenLine';
+import { TopViewDrawing } from './TopViewDrawing';
+import { useMapGeometry } from './useMapGeometry';
+
+const FLOAT_RADIUS = 9;
+/** The frame follows the target in these increments, so that most steps redraw only the target. */
+const FRAME_ANGLE_INCREMENT_DEG = 15;
+const FRAME_WRAPS_INCREMENT = 5;
+
+interface TopViewPreviewProps extends MapContent {
+  target: PolarPosition;
+  /** Draws the target as a pin instead of a marker float. */
+  targetHotspotType?: HotspotType;
+}
+
+/** A non-interactive top view with a line to the position that is being entered. */
+export function TopViewPreview(props: TopViewPreviewProps) {
+  return (
+    <MeasuredMap
+      testID="top-view-preview"
+      renderMap={(size) => <SizedTopViewPreview {...props} size={size} />}
+    />
+  );
+}
+
+function roundAwayFromZero(value: number, increment: number): number {
+  return Math.sign(value) * Math.ceil(Math.abs(value) / increment) * increment;
+}
+
+function SizedTopViewPreview({
+  swim,
+  hotspots,
+  target,
+  targetHotspotType,
+  size,
+  ...props
+}: TopViewPreviewProps & { size: Size }) {
+  // A save shows its result first; the map follows in a later render.
+  const readings = useDeferredValue(props.readings);
+  const angleDeg = roundAwayFromZero(target.angleDeg, FRAME_ANGLE_INCREMENT_DEG);
+  const wraps = roundAwayFromZero(target.wraps, FRAME_WRAPS_INCREMENT);
+  const framedPosition = useMemo(() => ({ angleDeg, wraps }), [angleDeg, wraps]);
+
+  const geometry = useMapGeometry({ swim, readings, hotspots }, framedPosition);
+  const { sector, rings, framePoints } = geometry;
+  const contourMap = useRelief(readings, swim.wrapLengthM, computeContourMap);
+  const viewport = useMemo(() => fitViewport(framePoints, size), [framePoints, size]);
+  const annotations = useMemo(() => {
+    const projection: Projection = (point) => projectPoint(point, viewport);
+    const layout = layOutAnnotations({ swim, hotspots, sector, rings, size, projection });
+    // Hotspot names would hide too much of this small map.
+    return { ...layout, labels: layout.labels.filter(({ kind }) => kind !== 'hotspot') };
+  }, [swim, hotspots, sector, rings, size, viewport]);
+  const targetPoint = projectPoint(convertToPoint(target, swim.wrapLengthM), viewport);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Top view of ${swim.name}: ${geometry.summary}`}
+      style={mapStyles.container}
+    >
+      <TopViewDrawing
+        geometry={geometry}
+        contourMap={contourMap}
+        viewport={viewport}
+        size={size}
+        showMarkers
+      />
+      <MapOverlay annotations={annotations} />
+      <ScreenLine start={annotations.swimPoint} end={targetPoint} color={MAP_COLORS.hotspot} />
+      {targetHotspotType ? (
+        <HotspotPin testID="target-pin" tip={targetPoint} type={targetHotspotType} isSelected />
+      ) : (
+        <MapDot centre={targetPoint} radius={FLOAT_RADIUS} color={MAP_COLORS.hotspot} />
+      )}
+    </View>
+  );
+}
