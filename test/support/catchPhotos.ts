@@ -1,0 +1,18 @@
+export const PHOTO_DIRECTORY_URI = 'file:///documents/photos/';
+
+/** The fake picker gives its nth photo the single byte n; this one has a byte that it never uses. */
+export const STORED_PHOTO = { photoPath: 'stored.jpg', byte: 200 };
+
+export async function addStoredPhoto(fileStore) {
+  await fileStore.createDirectory(PHOTO_DIRECTORY_URI);
+  fileStore.writeBytes(
+    PHOTO_DIRECTORY_URI + STORED_PHOTO.photoPath,
+    Uint8Array.of(STORED_PHOTO.byte),
+  );
+  return STORED_PHOTO.photoPath;
+}
+
+/** Throws when the file is missing. */
+export function readPhotoByte(fileStore, photoPath) {
+  return fileStore.readBytes(PHOTO_DIRECTORY_URI + photoPath)[0];
+}
