@@ -15,6 +15,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
+    transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
     transformIgnorePatterns,
   };
@@ -28,6 +29,7 @@ module.exports = {
     {
       displayName: 'node',
       testMatch: ['<rootDir>/test/**/*.test.ts'],
+      transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       testPathIgnorePatterns: NATIVE_TEST_DIRECTORIES,
       transformIgnorePatterns,
     },

@@ -9,6 +9,8 @@ import { GlErrorBoundary } from './GlErrorBoundary';
 
 /** Stops fiber from resetting the projection on a resize. */
 const MANUAL_CAMERA = { manual: true };
+/** A native surface gets its new size some frames after the layout does. */
+const RESIZE_FRAME_COUNT = 6;
 
 interface GlCanvasProps {
   camera: OrbitCamera;
@@ -28,6 +30,10 @@ export function GlCanvas({ camera, viewport, size, scene, onError }: GlCanvasPro
     applyCamera(root.camera, camera, viewport, size);
     root.invalidate();
   }, [root, camera, viewport, size]);
+
+  useEffect(() => {
+    root?.invalidate(RESIZE_FRAME_COUNT);
+  }, [root, size]);
 
   // The system may discard the drawn frame while the app is in the background.
   useEffect(() => {
