@@ -1,12 +1,13 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useSetting, useUpdateSettings } from '../../hooks/useSetting';
 import { Chip } from '../ui/Chip';
-import { ChipGroup } from '../ui/ChipGroup';
+import { ChipRow } from '../ui/ChipRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
-const INTERVALS_MINUTES = [null, 1, 2, 3, 4, 5, 6, 7, 8, 10, 12, 15, 20, 30, 45, 60];
+const INTERVALS_MINUTES = [null, 1, 2, 3, 4, 5, 6, 8, 10, 12, 15, 20, 30, 45, 60];
 
 function formatInterval(intervalMinutes: number | null): string {
   return intervalMinutes === null ? 'Off' : `${intervalMinutes} min`;
@@ -30,17 +31,25 @@ export function CastIntervalChip() {
           <Text color="textMuted">
             The phone vibrates once, this long after each cast, while Markerline is open.
           </Text>
-          <ChipGroup
-            label="Time between casts"
-            options={INTERVALS_MINUTES.map((value) => ({ value, label: formatInterval(value) }))}
-            value={intervalMinutes}
-            onChange={(castIntervalMinutes) => {
-              setIsSheetOpen(false);
-              updateSettings({ castIntervalMinutes });
-            }}
-          />
+          <ChipRow role="radiogroup" aria-label="Time between casts">
+            {INTERVALS_MINUTES.map((castIntervalMinutes) => (
+              <Chip
+                key={String(castIntervalMinutes)}
+                role="radio"
+                label={formatInterval(castIntervalMinutes)}
+                isSelected={castIntervalMinutes === intervalMinutes}
+                onPress={() => {
+                  setIsSheetOpen(false);
+                  updateSettings({ castIntervalMinutes });
+                }}
+                style={styles.option}
+              />
+            ))}
+          </ChipRow>
         </Sheet>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ option: { flexBasis: '30%', flexGrow: 1 } });

@@ -8,11 +8,9 @@ import { formatDuration, formatHoursMinutesSeconds } from '../../domain/time/for
 import { formatClockTime } from '../../domain/time/formatTime';
 import { getInstantMs } from '../../domain/time/timestamp';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useServices } from '../../hooks/useServices';
 import { Row } from '../ui/layout';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Text } from '../ui/Text';
-import { getMatchEndAt } from './getMatchEndAt';
 
 interface MatchCountdownProps {
   session: Session;
@@ -24,13 +22,12 @@ interface MatchCountdownProps {
 }
 
 export function MatchCountdown({ session, match, runningHint, children }: MatchCountdownProps) {
-  const { clock } = useServices();
   const nowMs = useCurrentTimeMs();
   const { phase, remainingMs, elapsedFraction } = getMatchProgress(match, session, nowMs);
   const durationMs = getInstantMs(match.endAt) - getInstantMs(match.startAt);
   const captionsByPhase = {
-    pending: `Starts at ${formatClockTime(match.startAt)}`,
-    running: `Left, to ${formatClockTime(getMatchEndAt(match, session, clock))}`,
+    pending: `Match starts ${formatClockTime(match.startAt)}`,
+    running: 'Match time left',
     finished: `${formatDuration(durationMs)} match`,
   };
   return (

@@ -17,7 +17,6 @@ import {
   type SessionWithLocation,
 } from '../../domain/session/session';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatDayAndTime } from '../../domain/time/formatTime';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useServices } from '../../hooks/useServices';
 import { ChipField } from '../form/ChipField';
@@ -26,13 +25,12 @@ import { NumberField } from '../form/NumberField';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FormScreen } from '../ui/FormScreen';
 import { Column } from '../ui/layout';
-import { Notice } from '../ui/Notice';
 import { createOptions } from '../ui/options';
 import { RowGroup } from '../ui/RowGroup';
 import { Stepper } from '../ui/Stepper';
 import { SwitchRow } from '../ui/SwitchRow';
 import { ClearFieldsButton } from './ClearFieldsButton';
-import { getMatchEndAt } from './getMatchEndAt';
+import { MatchEndNotice } from './MatchEndNotice';
 import { useSaveSessionFields } from './useSaveSessionFields';
 
 const DURATION_OPTIONS = [3, 4, 5, 6, 12, 24, 48, 72].map((hours) => ({
@@ -125,7 +123,7 @@ export function MatchForm({ session }: { session: SessionWithLocation }) {
       <RowGroup>
         <SwitchRow
           title="Later start"
-          subtitle="The all-in is after the session’s start"
+          subtitle="Set up now, count down from the all-in"
           value={values.matchStartAt !== null}
           onChange={setHasOwnStart}
         />
@@ -139,12 +137,7 @@ export function MatchForm({ session }: { session: SessionWithLocation }) {
           adjustTime={(at) => snapToSessionStart(at, session)}
         />
       )}
-      {match && (
-        <Notice
-          icon="flag-checkered"
-          message={`All-out: ${formatDayAndTime(getMatchEndAt(match, session, clock), clock.getTimestamp())}`}
-        />
-      )}
+      {match && <MatchEndNotice match={match} session={session} />}
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../constants/theme';
 import type { Hotspot } from '../../domain/hotspots/hotspot';
 import type { RodState } from '../../domain/rods/getRodState';
 import type { RodEventType } from '../../domain/rods/rodEvent';
@@ -16,6 +16,9 @@ import { Touchable } from '../ui/Touchable';
 import { describeRodLocation } from './describeRod';
 import { ROD_EVENT_ICONS } from './rodEventIcons';
 import { TimeInWater } from './TimeInWater';
+
+/** Two 48 dp touch targets leave this much room around their tiles in the narrowest card. */
+const ACTION_INSET = SPACING.xs / 2;
 
 const FOLLOW_UP_ACTIONS = [
   { type: 'retrieve', label: 'Reel in', foreground: 'text', background: 'surfaceRaised' },
@@ -77,12 +80,14 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
               key={type}
               aria-label={`${label} rod ${rod.rodNo}`}
               onPress={() => onLogEvent(type)}
-              style={[styles.action, { backgroundColor: colors[background] }]}
+              style={styles.action}
             >
-              <Icon name={ROD_EVENT_ICONS[type]} size={SIZES.iconSmall} color={foreground} />
-              <Text variant="caption" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
-                {label}
-              </Text>
+              <View style={[styles.actionTile, { backgroundColor: colors[background] }]}>
+                <Icon name={ROD_EVENT_ICONS[type]} size={SIZES.iconSmall} color={foreground} />
+                <Text variant="caption" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+                  {label}
+                </Text>
+              </View>
             </Touchable>
           ))}
         </View>
@@ -94,10 +99,21 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
 const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row' },
   summary: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
-  shortSummary: { paddingBottom: SPACING.xs },
+  shortSummary: { paddingBottom: 0 },
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   narrowHeader: { justifyContent: 'space-between', columnGap: 0, paddingRight: SPACING.sm },
-  actions: { flexDirection: 'row' },
-  wideActions: { width: 3 * SIZES.touchTarget },
-  action: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  actions: { flexDirection: 'row', paddingHorizontal: ACTION_INSET },
+  wideActions: { width: 3 * SIZES.touchTarget, margin: SPACING.xs },
+  action: {
+    flex: 1,
+    minHeight: SIZES.touchTarget,
+    paddingHorizontal: ACTION_INSET,
+    paddingVertical: SPACING.xs,
+  },
+  actionTile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.tile,
+  },
 });

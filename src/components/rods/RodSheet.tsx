@@ -8,15 +8,24 @@ import { formatDuration } from '../../domain/time/formatDuration';
 import { openEntryForm } from '../../hooks/openEntryForm';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useRodActions } from '../../hooks/useRodActions';
+import { useUnitSettings } from '../../hooks/useSetting';
 import { listPreviousRodSetups } from '../../services/database/rodRepository';
+import { describeRigEntry } from '../rigs/describeRigEntry';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { RodSheetButtons } from './RodSheetButtons';
 import { TimeInWater } from './TimeInWater';
 import { useDescribeCastTarget } from './useDescribeCastTarget';
+
+const CHANGE_LABEL = (
+  <Text variant="secondaryStrong" color="primary">
+    Change
+  </Text>
+);
 
 interface RodSheetProps {
   session: Session;
@@ -34,11 +43,13 @@ export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: Ro
   const previousSetup = useDiaryQuery(listPreviousRodSetups, session).find(
     (setup) => setup.rodNo === rodNo && (setup.rig || setup.bait),
   );
+  const unitSettings = useUnitSettings();
   const isFishing = rod.castAtMs !== null;
+  const formParameters = { sessionId: session.id, rodNo };
 
-  function openForm(kind: EntryKind) {
+  function closeAndOpenForm(kind: EntryKind) {
     onClose();
-    openEntryForm(kind, { sessionId: session.id, rodNo });
+    openEntryForm(kind, formParameters);
   }
 
   function logEvent(type: RodEventType) {
@@ -53,7 +64,7 @@ export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: Ro
       footer={
         <RodSheetButtons
           isFishing={isFishing}
-          onCatch={() => openForm('catch')}
+          onCatch={() => closeAndOpenForm('catch')}
           onLogEvent={logEvent}
         />
       }
@@ -79,13 +90,15 @@ export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: Ro
         />
       )}
       <RowGroup>
+        {/* The sheet stays open beneath these two forms, because a cast is the next step. */}
         <ListRow
           aria-label={`Change rig: ${rig?.rigName ?? 'none'}`}
           title={rig?.rigName ?? 'Choose a rig'}
-          subtitle={rig && 'Change rig'}
+          subtitle={rig && describeRigEntry(rig, null, unitSettings)}
           numberOfLines={1}
           leading={<IconTile icon="hook" />}
-          onPress={() => openForm('rig')}
+          trailing={rig ? CHANGE_LABEL : undefined}
+          onPress={() => openEntryForm('rig', formParameters)}
         />
         <ListRow
           aria-label={`Change bait: ${bait?.bait ?? 'none'}`}
@@ -93,20 +106,22 @@ export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: Ro
           subtitle={bait && joinParts([bait.size, bait.flavour])}
           numberOfLines={1}
           leading={<IconTile icon="circle-double" />}
-          onPress={() => openForm('bait')}
+          trailing={bait ? CHANGE_LABEL : undefined}
+          onPress={() => openEntryForm('bait', formParameters)}
         />
         <ListRow
           aria-label={`Change spot: ${hotspot?.label ?? 'none'}`}
           title={hotspot?.label ?? 'Cast to a spot'}
           subtitle={hotspot && describeCastTarget(hotspot)}
-          numberOfLines={1}
+          numberOfLines={2}
           leading={<IconTile icon="map-marker" accent="hotspot" />}
+          trailing={hotspot ? CHANGE_LABEL : undefined}
           onPress={onChangeHotspot}
         />
         <ListRow
           title="Add an earlier cast or loss"
           leading={<IconTile icon="clock-plus-outline" accent="textMuted" />}
-          onPress={() => openForm('rod')}
+          onPress={() => closeAndOpenForm('rod')}
         />
       </RowGroup>
     </Sheet>
