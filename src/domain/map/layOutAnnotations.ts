@@ -65,17 +65,17 @@ export interface AnnotationInput {
   };
 }
 
-function getPinBox({ x, y }: ScreenPoint): Box {
+export function getPinBox({ x, y }: ScreenPoint): Box {
   return { x, y: y - PIN_SIZE.height / 2, ...PIN_SIZE };
 }
 
-function getLabelSize(kind: MapLabel['kind'], text: string): Size {
+export function getLabelSize(kind: MapLabel['kind'], text: string): Size {
   const { padding, height } = LABEL_METRICS[kind];
   return { width: Math.min(MAX_LABEL_WIDTH, text.length * CHARACTER_WIDTH + padding), height };
 }
 
 /** Centres for a label of `size` on each side of `box`; those above and below stay within the view. */
-function getAdjacentCentres(box: Box, size: Size, viewSize: Size) {
+export function getAdjacentCentres(box: Box, size: Size, viewSize: Size) {
   const offsetX = (box.width + size.width) / 2 + 1;
   const offsetY = (box.height + size.height) / 2 + 1;
   const isInView = box.x >= 0 && box.x <= viewSize.width;
@@ -136,9 +136,14 @@ export function layOutAnnotations({
         .map(({ rodNo }) => rodNo),
     }))
     .sort((a, b) => Number(a.isSelected) - Number(b.isSelected) || a.tip.y - b.tip.y);
-  for (const { tip } of pins) layout.reserveBox(getPinBox(tip));
-  for (const { hotspot, tip } of [...pins].reverse())
-    addAdjacentLabel(hotspot.id, 'hotspot', hotspot.label, getPinBox(tip), 'above');
+  // The selected hotspot is labelled before the other pins can take its room.
+  for (const isSelected of [true, false]) {
+    const pinGroup = pins.filter((pin) => pin.isSelected === isSelected);
+    for (const { tip } of pinGroup) layout.reserveBox(getPinBox(tip));
+    for (const { hotspot, tip } of pinGroup) {
+      addAdjacentLabel(hotspot.id, 'hotspot', hotspot.label, getPinBox(tip), 'above');
+    }
+  }
 
   const swimPoint = projection(SWIM_POINT);
   const landmarkPoint = projection({ xM: 0, yM: sector.radiusM });
@@ -208,7 +213,7 @@ export function layOutAnnotations({
 
 /** The hotspot whose pin or label is under `touch`; of overlapping pins, the top one. */
 export function findTouchedHotspotId(
-  { pins, labels }: Annotations,
+  { pins, labels }: Pick<Annotations, 'pins' | 'labels'>,
   touch: ScreenPoint,
 ): string | null {
   const pin = pins
