@@ -2,7 +2,7 @@ import { DURATION_NOTATION } from '../../src/domain/match/durationNotation';
 import { getMatchProgress } from '../../src/domain/match/getMatchProgress';
 import { getMatchScore } from '../../src/domain/match/getMatchScore';
 import { createMatchSchema, getMatch } from '../../src/domain/match/match';
-import { createWeighInSchema } from '../../src/domain/match/weighIn';
+import { createWeighInSchema, isKeepnetQuestionDue } from '../../src/domain/match/weighIn';
 import { createTimeline } from '../support/factories';
 import { getTestInstantMs, getTestTimestamp } from '../support/testTimes';
 
@@ -139,6 +139,18 @@ describe('createWeighInSchema', () => {
 
   it('accepts a net that holds exactly the weighed fish, despite rounding error', () => {
     expect(isValid(0.1 + 0.2, 0.3, true)).toBe(true);
+  });
+});
+
+describe('isKeepnetQuestionDue', () => {
+  it.each([
+    { keepnetWeightKg: 18, earlierWeightKg: null, weightKg: 2, isDue: true },
+    { keepnetWeightKg: 18, earlierWeightKg: 1, weightKg: 2, isDue: false },
+    { keepnetWeightKg: 18, earlierWeightKg: null, weightKg: null, isDue: false },
+    { keepnetWeightKg: null, earlierWeightKg: null, weightKg: 2, isDue: false },
+  ])('evaluates %j', ({ keepnetWeightKg, earlierWeightKg, weightKg, isDue }) => {
+    const timeline = createTimeline([{ kind: 'catch', weightKg: earlierWeightKg }]);
+    expect(isKeepnetQuestionDue({ keepnetWeightKg }, timeline, weightKg)).toBe(isDue);
   });
 });
 

@@ -1,7 +1,9 @@
 import { boolean, object } from 'yup';
 
-import { KEEPNET_WEIGHT_RANGE_KG } from '../session/session';
+import type { Timeline } from '../entries/timeline';
+import { KEEPNET_WEIGHT_RANGE_KG, type Session } from '../session/session';
 import { defineNumber } from '../validation/fields';
+import { listFishWeightsKg } from './fishWeights';
 
 /** Absorbs the floating-point error of a sum of converted weights. */
 const WEIGHT_TOLERANCE_KG = 1e-6;
@@ -23,4 +25,17 @@ export function createWeighInSchema(weighedFishKg: number) {
       }),
     keepnetIncludesWeighedFish: boolean().required('Choose one, so that each fish counts once'),
   });
+}
+
+/**
+ * True when a catch of `weightKg` is the first singly weighed fish of a session that already has a
+ * weigh-in, whose form therefore never asked whether such fish were in the net.
+ */
+export function isKeepnetQuestionDue(
+  session: Pick<Session, 'keepnetWeightKg'>,
+  timelineBeforeSave: Timeline,
+  weightKg: number | null,
+): boolean {
+  if (session.keepnetWeightKg === null || weightKg === null) return false;
+  return listFishWeightsKg(timelineBeforeSave).length === 0;
 }
