@@ -1,0 +1,5 @@
+import { CalibrationForm } from '../components/casts/CalibrationForm';
+
+export default function SinkRateRoute() {
+  return <CalibrationForm />;
+}

@@ -1,0 +1,89 @@
+import { useCallback, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, RADII, SIZES, SPACING } from '../../constants/theme';
+import type { BottomType } from '../../domain/readings/reading';
+import { CAST_ANGLE_STEP_DEG, CAST_DISTANCE_STEP_WRAPS } from '../../domain/readings/stepScales';
+import type { Swim } from '../../domain/venues/swim';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
+import { useSetting } from '../../hooks/useSetting';
+import { useTheme } from '../../hooks/useTheme';
+import { BottomPicker } from '../readings/BottomPicker';
+import { DepthStepper } from '../readings/DepthStepper';
+import { DirectionStepper } from '../readings/DirectionStepper';
+import { DistanceStepper } from '../readings/DistanceStepper';
+import { Column } from '../ui/layout';
+import { CountdownControl } from './CountdownControl';
+import type { CastDraft } from './useCastEntry';
+
+/** Three steppers, two rows of chips and the buttons. */
+const SIX_ROW_PANEL_HEIGHT = 6 * (SIZES.largeTouchTarget + SPACING.sm);
+const LIMIT_LABELS = { min: 'Minimum', max: 'Maximum' };
+
+interface CastPanelProps {
+  swim: Swim;
+  draft: CastDraft;
+  /** Must keep its identity across renders. */
+  onChange: (changes: Partial<CastDraft>) => void;
+  /** The bottom row of buttons. */
+  children: ReactNode;
+}
+
+/** The controls of Cast entry, sized for the lower half of the window. */
+export function CastPanel({ swim, draft, onChange, children }: CastPanelProps) {
+  const { colors } = useTheme();
+  const isCountdown = useSetting('depthEntryMode') === 'countdown';
+  const gap = useIsCompactWindow() ? 'xs' : 'sm';
+  const availableHeight = useWindowDimensions().height / 2 - useSafeAreaInsets().bottom;
+  const changeBottom = useCallback((bottom: BottomType) => onChange({ bottom }), [onChange]);
+
+  function changeDepth(depthM: number) {
+    // An adjusted count-down stays approximate; a depth stepped in float mode is measured.
+    const sinkDurationSeconds = isCountdown ? draft.sinkDurationSeconds : null;
+    onChange({ depthM, sinkDurationSeconds, depthLimit: null });
+  }
+
+  return (
+    <Column gap={gap} style={[styles.panel, { borderColor: colors.border }]}>
+      <DirectionStepper
+        value={draft.angleDeg}
+        step={CAST_ANGLE_STEP_DEG}
+        onChange={(angleDeg) => onChange({ angleDeg })}
+      />
+      <DistanceStepper
+        swim={swim}
+        value={draft.wraps}
+        stepWraps={CAST_DISTANCE_STEP_WRAPS}
+        hint={draft.distanceLimit && `${LIMIT_LABELS[draft.distanceLimit]} distance`}
+        onChange={(wraps) => onChange({ wraps, distanceLimit: null })}
+      />
+      {isCountdown && (
+        <CountdownControl sinkDurationSeconds={draft.sinkDurationSeconds} onChange={onChange} />
+      )}
+      <DepthStepper
+        value={draft.depthM}
+        isApproximate={draft.sinkDurationSeconds !== null}
+        hint={draft.depthLimit && `${LIMIT_LABELS[draft.depthLimit]} depth`}
+        onChange={changeDepth}
+      />
+      <BottomPicker
+        value={draft.bottom}
+        isSingleRow={isCountdown || availableHeight < SIX_ROW_PANEL_HEIGHT}
+        onChange={changeBottom}
+      />
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    paddingHorizontal: GUTTER,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.sm,
+    borderTopWidth: SIZES.border,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+  },
+});
