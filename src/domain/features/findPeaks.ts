@@ -1,0 +1,107 @@
+import type { Computation } from '../computation/Computation';
+import { getDistanceM } from '../geometry/position';
+import type { Sample } from './createSamples';
+import type { BedTrend } from './fitBedTrend';
+import { listPeakCandidates, type PeakCandidate, type PeakType } from './listPeakCandidates';
+import { findCentralIndex, growRegion } from './regions';
+import { MIN_FEATURE_HEIGHT_M, type Detection } from './reliefFeature';
+
+/** Two peaks are separate when the bed between them falls by this fraction of the lower one. */
+const SEPARATION_HEIGHT_FRACTION = 0.6;
+/** Samples within this fraction of a peak's height count as its top. */
+const TOP_HEIGHT_FRACTION = 0.15;
+const MAX_FLANK_WIDTH_M = 20;
+const MIN_FLANK_HEIGHT_M = 0.15;
+const ADJACENT_SAMPLE_COUNT = 8;
+
+type IndicesByPeakType = Record<PeakType, Set<number>>;
+
+function isLocallyShallowest(samples: readonly Sample[], sample: Sample): boolean {
+  return samples
+    .map((other) => ({ depthM: other.depthM, distanceM: getDistanceM(sample, other) }))
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .slice(1, 1 + ADJACENT_SAMPLE_COUNT)
+    .every(({ depthM }) => depthM >= sample.depthM);
+}
+
+/** False when `candidate` stands out only against an opposite feature, as the bed beside a bar does. */
+function isIndependent(
+  samples: readonly Sample[],
+  { type, sampleIndex, measureProminenceM }: PeakCandidate,
+  regions: IndicesByPeakType,
+  footprints: IndicesByPeakType,
+): boolean {
+  const oppositeType = type === 'ridge' ? 'depression' : 'ridge';
+  if (regions[oppositeType].has(sampleIndex)) {
+    // A basin can contain a bar, but a dip in a bar's crest is part of the bar.
+    return type === 'ridge' && isLocallyShallowest(samples, samples[sampleIndex]);
+  }
+  return measureProminenceM(sampleIndex, footprints[oppositeType]) >= MIN_FEATURE_HEIGHT_M;
+}
+
+function growPeakRegion(samples: readonly Sample[], peak: PeakCandidate): number[] {
+  const minReliefM = peak.reliefsM[peak.sampleIndex] - SEPARATION_HEIGHT_FRACTION * peak.heightM;
+  return growRegion(samples, peak.sampleIndex, (index) => peak.reliefsM[index] >= minReliefM);
+}
+
+/** `region` and its flanks: the nearby samples that are above the bed it stands on. */
+function listFootprint(
+  samples: readonly Sample[],
+  peak: PeakCandidate,
+  region: number[],
+): number[] {
+  const { elevationsM, reliefsM, heightM } = peak;
+  const bases = region.map((index) => ({
+    sample: samples[index],
+    minElevationM: elevationsM[index] - Math.min(reliefsM[index], heightM) + MIN_FLANK_HEIGHT_M,
+  }));
+  return [...samples.keys()].filter((index) =>
+    bases.some(
+      ({ sample, minElevationM }) =>
+        elevationsM[index] >= minElevationM &&
+        getDistanceM(sample, samples[index]) <= MAX_FLANK_WIDTH_M,
+    ),
+  );
+}
+
+/** Positions the feature in the middle of its top, since noise decides a plateau's highest sample. */
+function createDetection(
+  samples: readonly Sample[],
+  peak: PeakCandidate,
+  region: number[],
+): Detection {
+  const getDescentM = (index: number) => peak.reliefsM[peak.sampleIndex] - peak.reliefsM[index];
+  const topIndices = region.filter(
+    (index) => Math.abs(getDescentM(index)) <= TOP_HEIGHT_FRACTION * peak.heightM,
+  );
+  const sampleIndex = findCentralIndex(samples, region, topIndices);
+  return { type: peak.type, sampleIndex, heightM: peak.heightM - getDescentM(sampleIndex) };
+}
+
+/** Finds ridges and depressions. `footprintIndices` are the samples on them, flanks included. */
+export function* findPeaks(
+  samples: readonly Sample[],
+  trend: BedTrend,
+): Computation<{ detections: Detection[]; footprintIndices: Set<number> }> {
+  const detections: Detection[] = [];
+  const visited: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
+  const regions: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
+  const footprints: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
+
+  for (const candidate of listPeakCandidates(samples, trend)) {
+    yield;
+    const { type, sampleIndex } = candidate;
+    if (visited[type].has(sampleIndex) || !isIndependent(samples, candidate, regions, footprints))
+      continue;
+
+    const region = growPeakRegion(samples, candidate);
+    const isPartOfEarlierPeak = region.some((index) => visited[type].has(index));
+    for (const index of region) visited[type].add(index);
+    if (isPartOfEarlierPeak) continue;
+
+    detections.push(createDetection(samples, candidate, region));
+    for (const index of region) regions[type].add(index);
+    for (const index of listFootprint(samples, candidate, region)) footprints[type].add(index);
+  }
+  return { detections, footprintIndices: new Set([...footprints.ridge, ...footprints.depression]) };
+}
