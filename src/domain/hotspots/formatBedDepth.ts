@@ -1,0 +1,13 @@
+import { formatLength } from '../units/formatLength';
+import type { LengthUnit } from '../units/units';
+import type { BedSample } from './createBedSampler';
+
+/** "1.6 m", "≈ 1.6 m" or "Not plumbed". */
+export function formatBedDepth(
+  { depthM, isApproximate }: BedSample,
+  lengthUnit: LengthUnit,
+): string {
+  if (depthM === null) return 'Not plumbed';
+  const depth = formatLength(depthM, lengthUnit);
+  return isApproximate ? `≈ ${depth}` : depth;
+}
