@@ -5,7 +5,7 @@ export const PRESSURE_TRENDS = ['falling', 'steady', 'rising'] as const;
 export type PressureTrend = (typeof PRESSURE_TRENDS)[number];
 
 const TREND_PERIOD_MS = 3 * MS_PER_HOUR;
-const TREND_THRESHOLD_HPA = 1;
+export const TREND_THRESHOLD_HPA = 1;
 /** Over a shorter interval, a barometer's rounding to whole hPa would dominate the rate. */
 const MIN_INTERVAL_MS = MS_PER_HOUR;
 const MAX_INTERVAL_MS = 24 * MS_PER_HOUR;

@@ -1,0 +1,24 @@
+import { formatDecimal } from '../numbers/formatDecimal';
+import { MS_PER_HOUR } from '../time/timestamp';
+
+export const RATE_ROD_HOURS = 10;
+const MIN_RELIABLE_FISH_COUNT = 5;
+
+export interface Sample {
+  fishCount: number;
+  durationMs: number;
+}
+
+/** Fish per `hourCount` hours; null when the sample has no duration. */
+export function getCatchRate({ fishCount, durationMs }: Sample, hourCount: number): number | null {
+  return durationMs > 0 ? (fishCount * hourCount * MS_PER_HOUR) / durationMs : null;
+}
+
+export function isSmallSample({ fishCount }: Sample): boolean {
+  return fishCount < MIN_RELIABLE_FISH_COUNT;
+}
+
+/** One decimal, or two significant digits below 1: "12.5", "0.63", "0.042". */
+export function formatCatchRate(rate: number): string {
+  return rate < 1 ? String(Number(rate.toPrecision(2))) : formatDecimal(rate, 1);
+}
