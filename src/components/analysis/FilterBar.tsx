@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../../constants/theme';
+import { DISCIPLINE_LABELS } from '../../data/labels';
+import { PERIOD_LABELS } from '../../data/periods';
+import { PERIOD_PRESETS, type PeriodPreset } from '../../domain/analysis/dateRange';
+import { DISCIPLINES, type Discipline } from '../../domain/session/session';
+import { formatDateRange } from '../../domain/time/formatDateRange';
+import type { AnalysisFilterState } from '../../hooks/useAnalysisFilter';
+import { ChipRow } from '../ui/ChipRow';
+import { createOptions, type Option } from '../ui/options';
+import { DateRangeSheet } from './DateRangeSheet';
+import { FilterChip } from './FilterChip';
+
+const PERIOD_OPTIONS: Option<PeriodPreset | 'custom'>[] = [
+  ...createOptions(PERIOD_PRESETS, PERIOD_LABELS),
+  { value: 'custom', label: 'Choose dates…' },
+];
+
+const DISCIPLINE_OPTIONS: Option<Discipline | null>[] = [
+  { value: null, label: 'Carp and feeder' },
+  ...createOptions(DISCIPLINES, DISCIPLINE_LABELS),
+];
+
+export function FilterBar({ state }: { state: AnalysisFilterState }) {
+  const { filter, period, venues } = state;
+  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const isPreset = typeof period === 'string';
+  return (
+    <View style={styles.bar}>
+      <ChipRow isScrollable>
+        <FilterChip
+          title="Venue"
+          options={[
+            { value: null, label: 'All venues' },
+            ...venues.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
+          value={filter.venueId}
+          onChange={state.setVenueId}
+        />
+        <FilterChip
+          title="Period"
+          options={PERIOD_OPTIONS}
+          value={isPreset ? period : 'custom'}
+          label={isPreset ? undefined : formatDateRange(period.firstDate, period.lastDate)}
+          onChange={(value) =>
+            value === 'custom' ? setIsChoosingDates(true) : state.setPeriod(value)
+          }
+        />
+        {state.canFilterDiscipline && (
+          <FilterChip
+            title="Style"
+            options={DISCIPLINE_OPTIONS}
+            value={filter.discipline}
+            onChange={state.setDiscipline}
+          />
+        )}
+        {isChoosingDates && (
+          <DateRangeSheet
+            initialRange={filter.dateRange}
+            onApply={state.setPeriod}
+            onClose={() => setIsChoosingDates(false)}
+          />
+        )}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs } });
