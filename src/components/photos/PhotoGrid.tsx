@@ -59,11 +59,11 @@ export function PhotoGrid({ timeline }: { timeline: Timeline }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
   cell: { width: '33.3%', padding: SPACING.xs },
-  photo: { aspectRatio: 1, borderRadius: RADII.control },
+  photo: { aspectRatio: 5 / 4, borderRadius: RADII.control },
   weight: {
     position: 'absolute',
-    left: SPACING.md,
-    bottom: SPACING.md,
+    right: SPACING.sm,
+    bottom: SPACING.sm,
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.pill,

@@ -5,12 +5,8 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { TRANSITION_DURATION_MS } from '../../constants/theme';
-import {
-  constrainPhoto,
-  FITTED_TRANSFORM,
-  zoomPhoto,
-  type Size,
-} from '../../domain/session/photoZoom';
+import type { Size } from '../../domain/map/viewport';
+import { constrainPhoto, FITTED_TRANSFORM, zoomPhoto } from '../../domain/session/photoZoom';
 import { useTheme } from '../../hooks/useTheme';
 import { CatchPhoto } from '../catches/CatchPhoto';
 import { layoutStyles } from '../ui/layout';

@@ -1,9 +1,9 @@
+import { SPECIES_LABELS } from '../../data/species';
 import type { Timeline } from '../../domain/entries/timeline';
 import { countSpecies } from '../../domain/session/countSpecies';
 import type { SessionTotals } from '../../domain/session/getSessionTotals';
 import { formatWeight } from '../../domain/units/formatWeight';
 import { useSetting } from '../../hooks/useSetting';
-import { describeSpeciesCounts } from '../timeline/describeSpeciesCounts';
 import { DetailRow } from '../ui/DetailRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -17,16 +17,20 @@ export function FishTotals({ timeline, totals }: { timeline: Timeline; totals: S
     <>
       <SectionHeader title="Catches" />
       <RowGroup>
-        {fishCount > 0 && (
-          <DetailRow label="Landed" value={describeSpeciesCounts(countSpecies(timeline))} />
-        )}
+        {countSpecies(timeline).map((count) => (
+          <DetailRow
+            key={count.species}
+            label={SPECIES_LABELS[count.species]}
+            value={String(count.fishCount)}
+          />
+        ))}
         {averageWeightKg !== null && weighedFishCount > 1 && (
           <DetailRow
             label={`Average of ${weighedFishCount} weighed`}
             value={formatWeight(averageWeightKg, weightUnit)}
           />
         )}
-        {lostFishCount > 0 && <DetailRow label="Lost" value={String(lostFishCount)} />}
+        {lostFishCount > 0 && <DetailRow label="Fish lost" value={String(lostFishCount)} />}
       </RowGroup>
     </>
   );

@@ -41,7 +41,7 @@ export function HeroCard({ session, accessory, stats, children }: HeroCardProps)
         >
           <Icon name="map-outline" size={SIZES.iconSmall} color="primary" />
           <Text variant="label" color="textMuted" numberOfLines={2} style={layoutStyles.shrink}>
-            {`${session.swimName} · ${session.venueName}`}
+            {`${session.venueName} · ${session.swimName}`}
           </Text>
         </Touchable>
         {accessory}

@@ -9,6 +9,7 @@ import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../hooks/useTheme';
 import { ENTRY_KIND_APPEARANCES } from '../timeline/entryKinds';
 import { Icon } from '../ui/Icon';
+import { layoutStyles } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -61,9 +62,10 @@ function QuickAddButton({ kind, sessionId, isCompact }: QuickAddBarProps & { kin
       <Text
         variant={isCompact ? 'caption' : 'bodyStrong'}
         color={foreground}
+        align="center"
         numberOfLines={1}
         adjustsFontSizeToFit
-        style={styles.label}
+        style={isCompact ? styles.compactLabel : layoutStyles.shrink}
       >
         {label}
       </Text>
@@ -87,9 +89,10 @@ const styles = StyleSheet.create({
   wideButton: {
     flexBasis: '30%',
     flexDirection: 'row',
-    gap: SPACING.xs,
+    gap: SPACING.sm,
     borderRadius: RADII.control,
   },
   compactButton: { minWidth: SIZES.touchTarget, borderRadius: RADII.tile },
-  label: { flexShrink: 1 },
+  // The minimum evens out the widths of the compact buttons, which follow their labels.
+  compactLabel: { minWidth: SIZES.tile },
 });

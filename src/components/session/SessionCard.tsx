@@ -14,6 +14,7 @@ import { formatWeight } from '../../domain/units/formatWeight';
 import { useSetting } from '../../hooks/useSetting';
 import type { SessionOverview } from '../../services/database/sessionRepository';
 import { CatchPhoto } from '../catches/CatchPhoto';
+import { ReliefThumbnail } from '../map/ReliefThumbnail';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { layoutStyles, Row } from '../ui/layout';
@@ -73,7 +74,7 @@ export const SessionCard = memo(function SessionCard({ session, now, hasCover }:
 
 function SessionCover({ session }: { session: SessionOverview }) {
   if (!session.bestPhotoPath)
-    return null;
+    return <ReliefThumbnail swimId={session.swimId} height={COVER_HEIGHT} />;
   return <CatchPhoto photoPath={session.bestPhotoPath} label="Best fish" style={styles.cover} />;
 }
 

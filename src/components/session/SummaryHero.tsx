@@ -5,7 +5,6 @@ import { getSessionDurationMs, type SessionWithLocation } from '../../domain/ses
 import { formatDuration } from '../../domain/time/formatDuration';
 import { MS_PER_MINUTE } from '../../domain/time/timestamp';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { Text } from '../ui/Text';
 import { createSessionStats } from './createSessionStats';
@@ -17,7 +16,6 @@ interface SummaryHeroProps {
 }
 
 export function SummaryHero({ session, totals }: SummaryHeroProps) {
-  const { clock } = useServices();
   const weightUnit = useSetting('weightUnit');
   const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   return (
@@ -32,7 +30,7 @@ export function SummaryHero({ session, totals }: SummaryHeroProps) {
     >
       <Text variant="value">{formatDuration(getSessionDurationMs(session, nowMs))}</Text>
       <Text variant="secondary" color="textMuted">
-        {formatSessionTimes(session, clock.getTimestamp(nowMs))}
+        {formatSessionTimes(session)}
       </Text>
     </HeroCard>
   );

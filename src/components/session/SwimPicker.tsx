@@ -85,7 +85,7 @@ function SwimRow({ swim, isFirst, onPress }: SwimRowProps) {
     <ListRow
       aria-label={`${swim.name}, ${swim.venueName}`}
       title={swim.name}
-      subtitle={joinParts([swim.venueName, lastDate && `last fished ${lastDate}`])}
+      subtitle={joinParts([swim.venueName, lastDate && `fished ${lastDate}`])}
       leading={<IconTile icon="map-marker-outline" accent={isFirst ? 'primary' : 'textMuted'} />}
       numberOfLines={2}
       onPress={onPress}

@@ -1,4 +1,6 @@
+import { SPECIES_LABELS } from '../../data/species';
 import type { RunItem } from '../../domain/session/buildTimelineItems';
+import type { SpeciesCount } from '../../domain/session/countSpecies';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatClockTime } from '../../domain/time/formatTime';
@@ -6,7 +8,12 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
-import { describeSpeciesCounts } from './describeSpeciesCounts';
+
+/** "12 bream" or "3 F1" */
+function describeSpeciesCount({ species, fishCount }: SpeciesCount): string {
+  const label = SPECIES_LABELS[species];
+  return `${fishCount} ${species === 'f1' ? label : label.toLowerCase()}`;
+}
 
 export function RunRow({ item, onPress }: { item: RunItem; onPress: () => void }) {
   const { fishCount, recastCount, speciesCounts, isExpanded } = item;
@@ -22,7 +29,10 @@ export function RunRow({ item, onPress }: { item: RunItem; onPress: () => void }
           ],
           ', ',
         )}
-        subtitle={joinParts([[...clockTimes].join('–'), describeSpeciesCounts(speciesCounts)])}
+        subtitle={joinParts([
+          [...clockTimes].join('–'),
+          speciesCounts.map(describeSpeciesCount).join(', '),
+        ])}
         leading={
           fishCount > 0 ? (
             <IconTile icon="tally-mark-5" accent="highlight" />

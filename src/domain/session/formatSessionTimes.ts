@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
-import { formatClockTime, formatDate, formatDay, formatDayAndTime } from '../time/formatTime';
+import { formatClockTime, formatDate, formatDay } from '../time/formatTime';
 import { getLocalDate, type Timestamp } from '../time/timestamp';
 import type { Session } from './session';
 
@@ -15,15 +15,22 @@ export function formatSessionDates({ startAt, endAt }: SessionTimes, now: Timest
   return `${formatDate(startAt, endAt)} – ${formatDate(endAt, now)}`;
 }
 
-/** "Sat 12 Oct, 09:00 – 17:30", with the day repeated when the end is on another one. */
-export function formatSessionTimes({ startAt, endAt }: SessionTimes, now: Timestamp): string {
-  const start = formatDayAndTime(startAt, now);
-  if (endAt === null) return `${start} – now`;
+/** "09:00 – 17:30" for one day, "Fri 18:00 – Sun 10:00" for several. */
+export function formatSessionTimes({ startAt, endAt }: SessionTimes): string {
+  if (endAt === null) return `Since ${formatWeekdayAndTime(startAt)}`;
   const isOneDay = getLocalDate(startAt) === getLocalDate(endAt);
-  return `${start} – ${isOneDay ? formatClockTime(endAt) : formatDayAndTime(endAt, now)}`;
+  return [startAt, endAt].map(isOneDay ? formatClockTime : formatWeekdayAndTime).join(' – ');
 }
 
 /** "October 2027" */
 export function formatMonth(timestamp: Timestamp): string {
-  return format(parseISO(getLocalDate(timestamp)), 'MMMM yyyy');
+  return formatRecordedDate(timestamp, 'MMMM yyyy');
+}
+
+function formatWeekdayAndTime(timestamp: Timestamp): string {
+  return `${formatRecordedDate(timestamp, 'EEE')} ${formatClockTime(timestamp)}`;
+}
+
+function formatRecordedDate(timestamp: Timestamp, pattern: string): string {
+  return format(parseISO(getLocalDate(timestamp)), pattern);
 }

@@ -1,15 +1,7 @@
+import type { ScreenPoint, Size } from '../map/viewport';
+
 // Gesture callbacks call these functions on the UI thread, so each is a worklet.
 // Coordinates are in dp from the centre of the frame.
-
-export interface Size {
-  width: number;
-  height: number;
-}
-
-interface Offset {
-  x: number;
-  y: number;
-}
 
 /** The photo is scaled about its centre, which then lies at (x, y). */
 type PhotoTransform = Record<'scale' | 'x' | 'y', number>;
@@ -18,7 +10,11 @@ export const FITTED_TRANSFORM: PhotoTransform = { scale: 1, x: 0, y: 0 };
 const MAX_SCALE = 6;
 
 /** Changes the scale, within its range, and keeps the part of the photo at `focus` stationary. */
-export function zoomPhoto(transform: PhotoTransform, scale: number, focus: Offset): PhotoTransform {
+export function zoomPhoto(
+  transform: PhotoTransform,
+  scale: number,
+  focus: ScreenPoint,
+): PhotoTransform {
   'worklet';
   const clampedScale = Math.min(MAX_SCALE, Math.max(1, scale));
   const ratio = clampedScale / transform.scale;

@@ -92,10 +92,10 @@ describe('formatSessionDates', () => {
 
 describe('formatSessionTimes', () => {
   it.each([
-    ['2027-05-01T17:30:00Z', 'Sat 1 May, 09:00 – 17:30'],
-    ['2027-05-03T08:00:00Z', 'Sat 1 May, 09:00 – Mon 3 May, 08:00'],
-    [null, 'Sat 1 May, 09:00 – now'],
+    ['2027-05-01T17:30:00Z', '09:00 – 17:30'],
+    ['2027-05-03T08:00:00Z', 'Sat 09:00 – Mon 08:00'],
+    [null, 'Since Sat 09:00'],
   ])('formats an endAt of %s as "%s"', (endAt, expectedText) => {
-    expect(formatSessionTimes({ startAt: '2027-05-01T09:00:00Z', endAt }, NOW)).toBe(expectedText);
+    expect(formatSessionTimes({ startAt: '2027-05-01T09:00:00Z', endAt })).toBe(expectedText);
   });
 });
