@@ -69,6 +69,20 @@ test('export with missing photos', async ({ page }) => {
   await captureScreenWithText(page, 'Your backup is ready', 'export-omitted-photos');
 });
 
+test('export failures', async ({ page }) => {
+  await openScreen(page, '/settings?demo=idle');
+  // The preview shares through URL.createObjectURL, and names directories with crypto.randomUUID.
+  await page.evaluate(() => (URL.createObjectURL = undefined));
+  await pressButton(page, 'Export backup');
+  await pressButton(page, 'Create backup');
+  await captureScreenWithText(page, 'Backup could not be shared', 'export-share-failed');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Export backup');
+  await page.evaluate(() => (crypto.randomUUID = undefined));
+  await pressButton(page, 'Create backup');
+  await captureScreenWithText(page, 'Backup could not be created', 'export-failed');
+});
+
 test('import', async ({ page }) => {
   await openScreen(page, '/backup/import');
   await captureScreen(page, 'import-start');
