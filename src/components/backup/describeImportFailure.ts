@@ -61,7 +61,7 @@ function describeCause(failure: BackupFailure): string {
     case 'unknownTable':
       return `It has a list that Markerline does not know: “${failure.tableName}”.`;
     case 'invalidRow':
-      return `${describeRow(failure)} has a missing or impossible value for “${failure.columnName}”.`;
+      return `${describeRow(failure)} has a damaged or missing detail (${failure.columnName}).`;
     case 'duplicateId':
       return `${describeRow(failure)} repeats an earlier one.`;
     case 'danglingReference':

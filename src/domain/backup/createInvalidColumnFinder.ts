@@ -1,6 +1,7 @@
 import type { AnyObjectSchema, Schema } from 'yup';
 
 import { TABLE_SCHEMAS, type TableName } from '../diary/diary';
+import { compileFieldPredicate } from './compileFieldPredicate';
 
 export type UnvalidatedRow = Record<string, unknown>;
 
@@ -35,11 +36,12 @@ function createColumnValidator(
   }
 
   const field = schema.fields[columnName] as Schema;
-  // yup is slow without a JIT compiler, and most columns repeat a few values.
+  // yup is slow without a JIT compiler, so it gets only new values that the predicate cannot accept.
+  const isCertainlyValid = compileFieldPredicate(field.describe());
   const validValues = new Set<unknown>();
   return (row) => {
     const value = row[columnName];
-    if (validValues.has(value)) return true;
+    if (validValues.has(value) || isCertainlyValid(value)) return true;
     const isValid = isAcceptedUnchanged(value, () => field.validateSync(value));
     if (isValid) validValues.add(value);
     return isValid;
