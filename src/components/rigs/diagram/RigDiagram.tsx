@@ -3,41 +3,35 @@ import { StyleSheet, View } from 'react-native';
 
 import { RIG_PALETTES } from '../../../constants/rigPalette';
 import { SIZES, SPACING, TYPOGRAPHY } from '../../../constants/theme';
-import { drawCallouts, getLabelRows } from '../../../domain/rigs/diagram/drawCallouts';
 import { DIAGRAM_FORMAT, drawRig, type RigFormat } from '../../../domain/rigs/diagram/drawRig';
-import type { PartName } from '../../../domain/rigs/diagram/layOutRig';
+import { layOutLabels } from '../../../domain/rigs/diagram/layOutLabels';
 import type { DrawableRig } from '../../../domain/rigs/diagram/resolveRigParts';
 import { joinParts } from '../../../domain/text/joinParts';
 import { useUnitSettings } from '../../../hooks/useSetting';
 import { useTheme } from '../../../hooks/useTheme';
 import { Card } from '../../ui/Card';
-import { Text } from '../../ui/Text';
-import { getPartLabels, type PartLabel } from './getPartLabels';
+import { getPartLabels } from './getPartLabels';
+import { RigLabelRow } from './RigLabelRow';
 import { RigPicture } from './RigPicture';
+
+const LABEL_ROW_HEIGHT = 2 * TYPOGRAPHY.caption.lineHeight + SPACING.md;
 
 interface RigDiagramProps {
   rig: DrawableRig;
   format?: RigFormat;
 }
 
-/** The labels are text in columns above and below the picture, so they wrap and never collide. */
+/** The labels are text in rows above and below the picture, so they wrap and never collide. */
 export function RigDiagram({ rig, format = DIAGRAM_FORMAT }: RigDiagramProps) {
   const palette = RIG_PALETTES[useTheme().colorScheme];
   const labels = getPartLabels(rig, useUnitSettings());
   const drawing = drawRig(rig, format);
-  const rows = getLabelRows(drawing, rig.leader !== null);
+  const topSlots = layOutLabels(drawing, 'top', rig.leader !== null);
+  const bottomSlots = layOutLabels(drawing, 'bottom', rig.leader !== null);
+  const callouts = [...topSlots, ...bottomSlots].map(({ callout }) => callout);
   const descriptions = Object.values(labels).map(({ title, detail }) =>
     joinParts([title, detail], ', '),
   );
-
-  function renderColumn(partName: PartName | null, index: number) {
-    return (
-      <View key={index} style={styles.column}>
-        {partName && <Label {...labels[partName]} />}
-      </View>
-    );
-  }
-
   return (
     <Card hasPadding={false}>
       <View accessible role="img" aria-label={`Rig diagram: ${joinParts(descriptions, '; ')}`}>
@@ -45,49 +39,33 @@ export function RigDiagram({ rig, format = DIAGRAM_FORMAT }: RigDiagramProps) {
           colors={[palette.waterTop, palette.waterBottom]}
           style={StyleSheet.absoluteFill}
         />
-        <View style={styles.topRow}>{rows.top.map(renderColumn)}</View>
+        <RigLabelRow slots={topSlots} labels={labels} style={styles.topRow} />
         <RigPicture
           viewBox={drawing.viewBox}
-          figures={[...drawing.figures, ...drawCallouts(drawing, rows)]}
+          figures={[...drawing.bedFigures, ...callouts, ...drawing.layout.figures]}
         />
-        <View style={[styles.bottomRow, { backgroundColor: palette.bed }]}>
-          {rows.bottom.map(renderColumn)}
-        </View>
+        <RigLabelRow
+          slots={bottomSlots}
+          labels={labels}
+          style={[styles.bottomRow, { backgroundColor: palette.bed }]}
+        />
       </View>
     </Card>
   );
 }
 
-function Label({ title, detail }: PartLabel) {
-  return (
-    <>
-      <Text variant="caption" align="center" numberOfLines={2}>
-        {title}
-      </Text>
-      {detail !== '' && (
-        <Text variant="caption" color="textMuted" align="center" style={styles.detail}>
-          {detail}
-        </Text>
-      )}
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
   topRow: {
-    flexDirection: 'row',
     alignItems: 'flex-end',
-    minHeight: 2 * TYPOGRAPHY.caption.lineHeight + SPACING.lg,
-    paddingTop: SPACING.md,
+    minHeight: LABEL_ROW_HEIGHT,
+    paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
   },
-  // The overlap hides the seam below a picture of fractional height.
   bottomRow: {
-    flexDirection: 'row',
+    minHeight: LABEL_ROW_HEIGHT,
+    // The overlap hides the seam below a picture of fractional height.
     marginTop: -SIZES.border,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
   },
-  column: { flex: 1, paddingHorizontal: SPACING.xs },
-  detail: { fontFamily: TYPOGRAPHY.secondary.fontFamily },
 });

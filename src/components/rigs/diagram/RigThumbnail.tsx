@@ -16,13 +16,13 @@ interface RigThumbnailProps {
 
 export const RigThumbnail = memo(function RigThumbnail({ rig, width }: RigThumbnailProps) {
   const palette = RIG_PALETTES[useTheme().colorScheme];
-  const { viewBox, figures } = drawRig(rig, THUMBNAIL_FORMAT);
+  const { viewBox, bedFigures, layout } = drawRig(rig, THUMBNAIL_FORMAT);
   return (
     <LinearGradient
       colors={[palette.waterTop, palette.waterBottom]}
       style={[styles.thumbnail, { width }]}
     >
-      <RigPicture viewBox={viewBox} figures={figures} />
+      <RigPicture viewBox={viewBox} figures={[...bedFigures, ...layout.figures]} />
     </LinearGradient>
   );
 });

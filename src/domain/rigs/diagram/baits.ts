@@ -30,13 +30,20 @@ function drawBoilie(paint: PaintName, transform: Transform): Figure {
   );
 }
 
+const MAGGOT_PATH =
+  'M-1 -3C5 -6.4 14 -5.4 19.4 0.6Q20.4 3 17.6 2.8C12 1.2 7 2 2 4C-3 5.4 -5 -0.6 -1 -3Z';
+
 export function drawMaggot(paint: PaintName, transform: Transform): Figure {
   return transformFigures(
     [
-      fillPath('M0 -2.6C7 -6 16 -5 23 2C15 0 9 0 2 2.8C-2 3.6 -3 -1 0 -2.6Z', paint),
-      strokePath('M3.5 -3.6l1.2 5M7.5 -4.2l.5 4.8M11.5 -4l-.2 4.2M15.4 -3l-.8 3.4', 'shadow', 0.6, {
-        opacity: 0.3,
-      }),
+      strokePath(MAGGOT_PATH, 'shadow', 1, { opacity: 0.3 }),
+      fillPath(MAGGOT_PATH, paint),
+      strokePath(
+        'M1.4 -4l1.8 7.4M5 -4.8l1 7.2M8.6 -4.8v6.6M12.2 -4l-.8 5.8M15.6 -2.4l-1.2 4.4',
+        'shadow',
+        0.6,
+        { opacity: 0.25 },
+      ),
     ],
     transform,
   );
@@ -86,8 +93,8 @@ export const BAITS: Record<BaitName, Bait> = {
     centre: { x: 11, y: 0 },
     radius: 13,
     figures: [
-      drawMaggot('redMaggot', { x: 0, y: -3, angleDeg: -26 }),
-      drawMaggot('maggot', { x: 0, y: 3, angleDeg: 16 }),
+      drawMaggot('redMaggot', { x: 1, y: -3, angleDeg: -24 }),
+      drawMaggot('maggot', { x: 1, y: 4.5, angleDeg: 22 }),
     ],
   },
   foam: {

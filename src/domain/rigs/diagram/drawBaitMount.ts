@@ -1,4 +1,12 @@
-import { offsetVector, strokePath, type Figure, type PaintName, type Vector } from './figure';
+import {
+  offsetVector,
+  ORIGIN,
+  strokePath,
+  transformVector,
+  type Figure,
+  type PaintName,
+  type Vector,
+} from './figure';
 import { drawBead, drawRing } from './fittings';
 import type { HookShape } from './hooks';
 import { createLinePath } from './paths';
@@ -19,7 +27,8 @@ export function drawBaitMount(mount: MountName, hook: HookShape, linkPaint: Pain
     strokePath(hook.knotPath, linkPaint, 4.6),
     strokePath(hook.knotPath, 'shadow', 4.6, { dashArray: [0.6, 1.5], opacity: 0.45 }),
   ];
-  const shrinkTube = strokePath(`M-5 1.6L2 -0.6${hook.knotPath}`, 'rubber', 5.6);
+  const tubeEnd = transformVector({ x: 5, y: 0 }, { ...ORIGIN, angleDeg: hook.eyeAngleDeg });
+  const shrinkTube = strokePath(createLinePath(tubeEnd, ORIGIN) + hook.knotPath, 'rubber', 6.4);
 
   switch (mount) {
     case 'hair':
@@ -37,11 +46,11 @@ export function drawBaitMount(mount: MountName, hook: HookShape, linkPaint: Pain
     case 'd_loop':
       return {
         figures: [
-          strokePath('M13 -2C20 -15 -1 -16 -3 -2', linkPaint, 1.7),
+          strokePath('M22 -1.4C22 -12 -1 -12 -2 -3', linkPaint, 1.5),
           ...knot,
-          drawRing({ x: 13.5, y: -11.5 }, 2.8),
+          drawRing({ x: 19.5, y: -7.5 }, 2.6),
         ],
-        attachment: { x: 15.5, y: -13.5 },
+        attachment: { x: 21.5, y: -9 },
       };
     case 'aligner':
       return {

@@ -4,6 +4,7 @@ import { repeatPath, scatterPoints, type Rectangle } from './paths';
 
 /** The bed is seen from slightly above, so it extends behind the tackle up to this line. */
 const HORIZON_Y = -32;
+const WEED_HEIGHT = 36;
 
 const STONE_PATH = 'c0 -4 5 -6 9 -4.6c4 1 5 5 1 6c-4 1 -10 1.4 -10 -1.4z';
 const PEBBLE_PATH = 'c0 -2.6 5 -3 5.6 -.6c.4 2.4 -5.6 3 -5.6 .6z';
@@ -42,6 +43,11 @@ function drawTexture(bottom: BottomType, area: Rectangle): Figure[] {
         fillPath(scatterPath(WEED_PATH, 22, 1, 30), 'weed'),
       ];
   }
+}
+
+/** The highest point of the bed's picture, which the view must not cut off. */
+export function getBedTopY(bottom: BottomType): number {
+  return HORIZON_Y - (bottom === 'weed' ? WEED_HEIGHT : 0);
 }
 
 /** Fills `viewBox` from the horizon down. */

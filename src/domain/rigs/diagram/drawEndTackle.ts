@@ -19,7 +19,7 @@ import type { RigParts } from './resolveRigParts';
 
 export interface EndTackle {
   figure: Figure;
-  anchors: { section: Vector; hook: Vector; bait: Vector };
+  anchors: { section: Vector; hookTop: Vector; hookPoint: Vector; bait: Vector };
   /** Points that the view must contain. */
   extent: Vector[];
 }
@@ -31,6 +31,8 @@ interface EndTackleStyle {
 }
 
 const TETHER_LENGTH = 11;
+const FLOSS_LENGTH = 3;
+const HAIR_GAP = 6;
 const FEEDER_BAIT_SCALE = 0.62;
 
 const PATTERN_STYLES: Partial<Record<RigPattern, Partial<EndTackleStyle>>> = {
@@ -54,18 +56,18 @@ function getStyle({ pattern, presentation, isCarpRig }: RigParts): EndTackleStyl
   return { mount: 'hair', section, bait: presentation, ...PATTERN_STYLES[pattern] };
 }
 
-/** A buoyant bait floats above `attachment`; a sinking one on a hair lies beyond `bend`. */
+/** A bait on a hair lies beyond `bend` unless it is a pop-up; any other floats above `attachment`. */
 function getBaitTransform(
   { mount, bait }: EndTackleStyle,
   attachment: Transform,
   bend: Vector,
 ): Transform {
   if (mount === 'aligner' || mount === 'direct') return attachment;
-  const isBuoyant = bait === 'pop_up' || bait === 'wafter';
-  if (!isBuoyant && (mount === 'hair' || mount === 'ring')) return { x: bend.x + 6, y: -3 };
-  const angleDeg = bait === 'pop_up' ? -94 : -48;
-  const start = transformVector({ x: TETHER_LENGTH, y: 0 }, { ...attachment, angleDeg });
-  return { ...start, angleDeg };
+  if (bait !== 'pop_up' && (mount === 'hair' || mount === 'ring'))
+    return { x: bend.x + HAIR_GAP, y: -3, angleDeg: bait === 'wafter' ? -18 : 0 };
+  const angleDeg = bait === 'pop_up' ? -92 : -52;
+  const tetherLength = mount === 'd_loop' ? FLOSS_LENGTH : TETHER_LENGTH;
+  return { ...transformVector({ x: tetherLength, y: 0 }, { ...attachment, angleDeg }), angleDeg };
 }
 
 /** Draws the hook section, the hook and the bait from the end of the hooklink, at `transform`. */
@@ -105,6 +107,7 @@ export function drawEndTackle(parts: RigParts, transform: Transform): EndTackle 
     transformFigures(bait.figures, baitTransform),
   ];
   const extent = [
+    ORIGIN,
     bend,
     point,
     offsetVector(baitCentre, -baitRadius, -baitRadius),
@@ -113,8 +116,12 @@ export function drawEndTackle(parts: RigParts, transform: Transform): EndTackle 
   return {
     figure: transformFigures(figures, transform),
     anchors: {
-      section: transformVector({ x: -4, y: eye.y * 0.6 }, transform),
-      hook: transformVector(point, transform),
+      section: transformVector({ x: -7, y: eye.y * 0.6 }, transform),
+      hookTop: transformVector(
+        isLifted ? bend : transformVector(hook.shank, hookTransform),
+        transform,
+      ),
+      hookPoint: transformVector(point, transform),
       bait: transformVector(baitCentre, transform),
     },
     extent: extent.map((vector) => transformVector(vector, transform)),

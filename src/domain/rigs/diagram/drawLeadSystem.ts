@@ -82,7 +82,7 @@ function drawLeadClip(parts: RigParts): LeadAssembly {
     ),
     drawSleeve(LINE_END),
   ];
-  return { figures, body, hooklinkStart: { x: 60, y: LINE_Y }, lineAnchor: { x: -24, y: LINE_Y } };
+  return { figures, body, hooklinkStart: { x: 60, y: LINE_Y }, lineAnchor: LINE_ANCHOR };
 }
 
 function drawInline(parts: RigParts): LeadAssembly {
@@ -108,14 +108,14 @@ function drawRunning(parts: RigParts): LeadAssembly {
     drawSwivel({ x: 61, y: LINE_Y }),
     ...drawBead({ x: 59, y: LINE_Y }, 5),
   ];
-  return { figures, body, hooklinkStart: { x: 78, y: LINE_Y }, lineAnchor: { x: -26, y: LINE_Y } };
+  return { figures, body, hooklinkStart: { x: 78, y: LINE_Y }, lineAnchor: LINE_ANCHOR };
 }
 
 function drawPaternoster(parts: RigParts): LeadAssembly {
-  const junction = { x: 20, y: -58 };
+  const junction = { x: 20, y: -50 };
   const linkEnd = { x: 36, y: -6 };
   const body = drawBody(parts, { ...offsetVector(linkEnd, 3, 2), angleDeg: 10 });
-  const linkPath = createCurvePath([junction, { x: 24, y: -40 }, { x: 24, y: -16 }, linkEnd]);
+  const linkPath = createCurvePath([junction, { x: 24, y: -34 }, { x: 24, y: -16 }, linkEnd]);
   const figures = [
     ...body.figures,
     ...drawLine(createLinePath(junction, offsetVector(junction, -400, -120)), parts),

@@ -1,9 +1,19 @@
-import { fillPath, strokePath, transformFigures, type Figure, type Transform } from './figure';
+import {
+  fillPath,
+  strokePath,
+  transformFigures,
+  transformVector,
+  type Transform,
+  type Vector,
+} from './figure';
 import { repeatPath, scatterPoints, type Rectangle } from './paths';
 
 /** The bag is tied at the origin and extends along +x. */
-export const PVA_BAG_BOUNDS: Rectangle = { x: -12, y: -56, width: 122, height: 84 };
-
+export const PVA_BAG_LENGTH = 108;
+const BAG_CORNERS: Vector[] = [
+  { x: -12, y: -56 },
+  { x: PVA_BAG_LENGTH, y: 28 },
+];
 const BAG_PATH =
   'M0 -3C10 -12 12 -52 42 -54L92 -55Q106 -56 107 -42Q111 -14 107 14Q106 27 92 26L40 25C16 24 10 9 0 3Z';
 const NECK_PATH = 'M0 -3L-11 -12L-9 -4L-13 1L-9 5L-10 12L0 3Z';
@@ -17,7 +27,7 @@ const NECK_PELLETS = [
 ];
 
 /** The `contents` go behind the tackle in the bag, and the `film` in front of it. */
-export function drawPvaBag(transform: Transform): { contents: Figure; film: Figure } {
+export function drawPvaBag(transform: Transform) {
   const lightPellets = [...scatterPoints(PELLET_AREA, PELLET_COUNT), ...NECK_PELLETS];
   const darkPellets = scatterPoints(PELLET_AREA, PELLET_COUNT, PELLET_COUNT + 1);
   const contents = [
@@ -34,5 +44,6 @@ export function drawPvaBag(transform: Transform): { contents: Figure; film: Figu
   return {
     contents: transformFigures(contents, transform),
     film: transformFigures(film, transform),
+    extent: BAG_CORNERS.map((corner) => transformVector(corner, transform)),
   };
 }

@@ -1,4 +1,4 @@
-import { drawBed } from './drawBed';
+import { drawBed, getBedTopY } from './drawBed';
 import type { Figure, Vector } from './figure';
 import { layOutRig, type RigLayout } from './layOutRig';
 import type { Rectangle } from './paths';
@@ -8,17 +8,17 @@ export interface RigFormat {
   aspectRatio: number;
   /** The least distance from the tackle to the edge of the view. */
   margin: number;
-  /** Shortens the hooklink and leader, so that the tackle stays legible in a small picture. */
+  /** Scales the hooklink and leader to suit `aspectRatio`, so that the tackle stays large. */
   lineScale: number;
 }
 
 export const DIAGRAM_FORMAT: RigFormat = { aspectRatio: 2.3, margin: 12, lineScale: 1 };
 export const COMPACT_DIAGRAM_FORMAT: RigFormat = { aspectRatio: 3.5, margin: 6, lineScale: 1.5 };
-export const THUMBNAIL_FORMAT: RigFormat = { aspectRatio: 1.5, margin: 8, lineScale: 0.3 };
+export const THUMBNAIL_FORMAT: RigFormat = { aspectRatio: 1.5, margin: 9, lineScale: 0.25 };
 
 export interface RigDrawing {
   viewBox: Rectangle;
-  figures: Figure[];
+  bedFigures: Figure[];
   layout: RigLayout;
 }
 
@@ -46,6 +46,11 @@ function fitViewBox(points: Vector[], { aspectRatio, margin }: RigFormat): Recta
 export function drawRig(rig: DrawableRig, format: RigFormat): RigDrawing {
   const parts = resolveRigParts(rig);
   const layout = layOutRig(parts, format.lineScale);
-  const viewBox = fitViewBox(layout.extent, format);
-  return { viewBox, layout, figures: [...drawBed(parts.bottom, viewBox), ...layout.figures] };
+  const { leader } = layout.anchors;
+  const topLeft = {
+    x: leader.x * format.lineScale,
+    y: Math.min(leader.y, getBedTopY(parts.bottom)),
+  };
+  const viewBox = fitViewBox([topLeft, ...layout.extent], format);
+  return { viewBox, layout, bedFigures: drawBed(parts.bottom, viewBox) };
 }

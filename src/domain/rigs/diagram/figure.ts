@@ -9,9 +9,9 @@ export interface Vector {
 
 // prettier-ignore
 export type PaintName =
-  | 'bed' | 'bedFar' | 'bedDetail' | 'weed' | 'ripple' | 'shadow' | 'gloss' | 'callout'
+  | 'bed' | 'bedFar' | 'bedDetail' | 'weed' | 'fish' | 'shadow' | 'gloss' | 'callout'
   | 'mainLine' | 'leader' | 'hooklink' | 'stiffLink' | 'steel' | 'rubber' | 'plastic' | 'putty'
-  | 'lead' | 'frame' | 'feed' | 'feedDark' | 'pva'
+  | 'lead' | 'frame' | 'mesh' | 'feed' | 'feedDark' | 'pva'
   | 'boilie' | 'popUp' | 'wafter' | 'topper' | 'foam' | 'maggot' | 'redMaggot';
 
 export interface Shape {

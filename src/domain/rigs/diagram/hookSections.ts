@@ -23,8 +23,8 @@ export const HOOK_SECTIONS: Record<HookSectionName, HookSection> = {
   },
   spinner: {
     figures: [drawRing({ x: 1, y: 0 }, 4), drawSwivel({ x: 3, y: 0 })],
-    end: { x: 21, y: -1 },
-    liftedAngleDeg: -72,
+    end: { x: 25, y: 0 },
+    liftedAngleDeg: -74,
     liftedHookAngleDeg: -52,
   },
   loop: {
@@ -39,12 +39,12 @@ export const HOOK_SECTIONS: Record<HookSectionName, HookSection> = {
   stiff: {
     figures: [
       drawRing({ x: 0, y: 0 }, 4),
-      strokePath('M17 0Q31 -7 43 4', 'stiffLink', 2),
+      strokePath('M18 0Q36 -7 49 6', 'stiffLink', 2),
       drawSwivel({ x: 2, y: 0 }),
-      drawPutty({ x: 10.5, y: 0, scale: 0.75 }),
+      drawPutty({ x: 10.5, y: 0, scale: 0.7 }),
     ],
-    end: { x: 45, y: 7 },
-    liftedAngleDeg: -92,
-    liftedHookAngleDeg: -46,
+    end: { x: 50, y: 10 },
+    liftedAngleDeg: -98,
+    liftedHookAngleDeg: -42,
   },
 };

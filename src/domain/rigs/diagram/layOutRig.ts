@@ -1,35 +1,29 @@
 import { clampToRange, type Range } from '../../numbers/range';
+import { drawCruisingCarp } from './drawCruisingCarp';
 import { drawEndTackle, type EndTackle } from './drawEndTackle';
+import { drawHooklink, drawHooklinkFittings } from './drawHooklink';
 import { drawBeadedLeader, drawLeadSystem, type LeadAssembly } from './drawLeadSystem';
-import { drawPvaBag, PVA_BAG_BOUNDS } from './drawPvaBag';
-import {
-  offsetVector,
-  strokePath,
-  transformVector,
-  type Figure,
-  type Transform,
-  type Vector,
-} from './figure';
-import { drawPutty } from './fittings';
-import { createCurvePath, getCurveMidpoint, repeatPath, type Curve } from './paths';
+import { drawPvaBag, PVA_BAG_LENGTH } from './drawPvaBag';
+import { offsetVector, type Figure, type Transform, type Vector } from './figure';
+import { sampleCurve, type Curve } from './paths';
 import type { RigParts } from './resolveRigParts';
 
-export type PartName = 'leader' | 'lead' | 'hooklink' | 'hook' | 'bait';
+export const PART_NAMES = ['leader', 'lead', 'hooklink', 'hook', 'bait'] as const;
+export type PartName = (typeof PART_NAMES)[number];
 
 export interface RigLayout {
   figures: Figure[];
+  /** Where the callout of each part ends. */
   anchors: Record<PartName, Vector>;
   /** Points that the view must contain. */
   extent: Vector[];
-  /** The parts labelled above the picture, left to right, chosen so that no callouts cross. */
-  topParts: [PartName, PartName, PartName];
-  /** The part labelled below the picture, beside the leader. */
-  bottomPart: PartName;
+  /** The parts that a callout reaches from above without crossing another. The rest go below. */
+  topParts: PartName[];
 }
 
 /** A longer hooklink does not fold back onto a method or hybrid feeder. */
-const MAX_FOLDED_HOOKLINK_CM = 15;
-const HOOKLINK_SPAN_RANGE: Range = { min: 50, max: 190 };
+const MAX_FOLDED_HOOKLINK_CM = 16;
+const HOOKLINK_SPAN_RANGE: Range = { min: 50, max: 200 };
 const HOOKLINK_SPAN_PER_LOG_CM = 39;
 
 /** Hooklinks range from 5 cm to several metres, so the drawn length is logarithmic. */
@@ -37,73 +31,60 @@ function getHooklinkSpan({ hooklinkLengthCm }: RigParts): number {
   return clampToRange(HOOKLINK_SPAN_PER_LOG_CM * Math.log(hooklinkLengthCm), HOOKLINK_SPAN_RANGE);
 }
 
-function drawHooklink(curve: Curve, parts: RigParts): Figure[] {
-  const path = createCurvePath(curve);
-  const line = strokePath(path, 'hooklink', parts.isCarpRig ? 2.2 : 1.5);
-  if (!parts.isHooklinkBraided) return [line];
-  return [line, { ...line, stroke: 'shadow', dashArray: [1.6, 3], opacity: 0.35 }];
-}
-
+/** `hooklink` is null when the end tackle is attached directly to the leader. */
 function combineParts(
+  parts: RigParts,
   lead: LeadAssembly,
-  hooklink: Figure[],
-  hooklinkAnchor: Vector,
+  hooklink: Curve | null,
   endTackle: EndTackle,
+  topParts: PartName[],
 ): RigLayout {
-  const { hook, bait } = endTackle.anchors;
+  const { section, hookTop, hookPoint, bait } = endTackle.anchors;
+  const anchors = {
+    leader: lead.lineAnchor,
+    lead: lead.body.centre,
+    hooklink: hooklink ? sampleCurve(hooklink, 0.5) : section,
+    hook: topParts.includes('hook') ? hookTop : hookPoint,
+    bait,
+  };
   return {
-    figures: [...lead.figures, ...hooklink, endTackle.figure],
-    anchors: {
-      leader: lead.lineAnchor,
-      lead: lead.body.centre,
-      hooklink: hooklinkAnchor,
-      hook,
-      bait,
-    },
-    extent: [lead.lineAnchor, hooklinkAnchor, ...lead.body.extent, ...endTackle.extent],
-    topParts: ['lead', 'hooklink', 'bait'],
-    bottomPart: 'hook',
+    figures: [
+      ...lead.figures,
+      ...(hooklink ? drawHooklink(hooklink, parts) : []),
+      endTackle.figure,
+    ],
+    anchors,
+    extent: [anchors.hooklink, ...lead.body.extent, ...endTackle.extent],
+    topParts,
   };
 }
 
 function addPvaBag(layout: RigLayout, transform: Transform): RigLayout {
-  const { contents, film } = drawPvaBag(transform);
-  const corners = [
-    PVA_BAG_BOUNDS,
-    offsetVector(PVA_BAG_BOUNDS, PVA_BAG_BOUNDS.width, PVA_BAG_BOUNDS.height),
-  ];
+  const { contents, film, extent } = drawPvaBag(transform);
   return {
     ...layout,
     figures: [contents, ...layout.figures, film],
-    extent: [...layout.extent, ...corners.map((corner) => transformVector(corner, transform))],
+    extent: [...layout.extent, ...extent],
   };
 }
 
-/** The hooklink lies along the bed, away from the lead. */
+/** The hooklink lies along the bed, away from the lead; on a helicopter it passes in front of it. */
 function layOutExtended(parts: RigParts, lineScale: number): RigLayout {
   const lead = drawLeadSystem(parts);
   const start = lead.hooklinkStart;
   const isHelicopter = parts.leadSystem === 'helicopter';
-  const endX = Math.max(start.x + lineScale * getHooklinkSpan(parts), lead.body.end.x + 22);
-  const end = { x: endX, y: isHelicopter ? 12 : 0 };
-  const span = end.x - start.x;
-  const slack = parts.isHooklinkStiff ? 0 : 0.14 * span;
-  const startControl = isHelicopter
-    ? offsetVector(start, 10, 18)
-    : offsetVector(start, 0.4 * span, 6 - slack);
+  const span = Math.max(lineScale * getHooklinkSpan(parts), lead.body.end.x + 22 - start.x);
+  const end = { x: start.x + span, y: isHelicopter ? 12 : 0 };
+  const slack = parts.isHooklinkStiff ? 0 : 0.1 * span;
+  const startControl = offsetVector(start, 0.35 * span, isHelicopter ? 16 : 8 - slack);
   const curve: Curve = [start, startControl, offsetVector(end, -0.4 * span, slack), end];
-  const midpoint = getCurveMidpoint(curve);
-  const putty = parts.isCarpRig
-    ? [drawPutty({ ...getCurveMidpoint(curve), scale: 0.85, angleDeg: isHelicopter ? 0 : 12 })]
-    : [];
-  const layout = combineParts(
-    lead,
-    [...drawHooklink(curve, parts), ...putty],
-    midpoint,
-    drawEndTackle(parts, end),
-  );
-  if (parts.pattern !== 'solid_pva_bag') return layout;
-  return addPvaBag(layout, offsetVector(end, -16, 0));
+  const topParts: PartName[] = ['leader', isHelicopter ? 'lead' : 'hooklink', 'bait'];
+  const layout = combineParts(parts, lead, curve, drawEndTackle(parts, end), topParts);
+  layout.figures.push(...drawHooklinkFittings(curve, parts));
+  // Room for the label directly below a lifted hook; a slanted callout would merge with its point.
+  if (parts.presentation === 'pop_up')
+    layout.extent.push(offsetVector(layout.anchors.hook, 44 * lineScale, 0));
+  return parts.pattern === 'solid_pva_bag' ? addPvaBag(layout, offsetVector(end, -20, 0)) : layout;
 }
 
 /** The hooklink folds back, so that the hookbait sits on top of the inline lead or feeder. */
@@ -111,48 +92,48 @@ function layOutFolded(parts: RigParts): RigLayout {
   const lead = drawLeadSystem(parts);
   const isBag = parts.pattern === 'solid_pva_bag';
   const start = lead.hooklinkStart;
-  const end = { x: start.x - (isBag ? -8 : 9), y: lead.body.top.y - (isBag ? 17 : 8) };
-  const curve: Curve = [start, offsetVector(start, 28, 2), offsetVector(end, 30, 0), end];
-  const endTackle = drawEndTackle(parts, { ...end, isMirrored: true, scale: isBag ? 0.7 : 0.85 });
-  const layout: RigLayout = {
-    ...combineParts(lead, drawHooklink(curve, parts), getCurveMidpoint(curve), endTackle),
-    topParts: ['bait', 'hook', 'hooklink'],
-    bottomPart: 'lead',
-  };
-  return isBag ? addPvaBag(layout, { x: 10, y: start.y }) : layout;
+  const isPopUp = parts.presentation === 'pop_up';
+  const restingEnd = offsetVector(lead.body.top, isBag ? 42 : 28, isBag ? -18 : -2);
+  const end = isPopUp ? offsetVector(lead.body.top, 12, 0) : restingEnd;
+  const curve: Curve = [
+    start,
+    offsetVector(start, 24, 2),
+    { x: start.x + (isBag ? 40 : 22), y: end.y },
+    end,
+  ];
+  const endTackle = drawEndTackle(parts, {
+    ...end,
+    isMirrored: !isPopUp,
+    scale: isPopUp ? 0.56 : 0.7,
+  });
+  const layout = combineParts(parts, lead, curve, endTackle, ['bait', 'hook']);
+  layout.anchors.hooklink = sampleCurve(curve, 0.22);
+  if (!isBag) return layout;
+  const scale = Math.max(1, sampleCurve(curve, 0.5).x / PVA_BAG_LENGTH);
+  return addPvaBag(layout, { x: 10, y: start.y, scale });
 }
 
 /** The stiff section stands on the leader itself, well above the lead. */
 function layOutChod(parts: RigParts, lineScale: number): RigLayout {
-  const lead = drawBeadedLeader(parts, 80 * lineScale, 36 + 80 * lineScale);
+  const lead = drawBeadedLeader(parts, 20 + 85 * lineScale, 36 + 65 * lineScale);
   const endTackle = drawEndTackle(parts, lead.hooklinkStart);
-  return {
-    ...combineParts(lead, [], endTackle.anchors.section, endTackle),
-    topParts: ['hooklink', 'bait', 'hook'],
-    bottomPart: 'lead',
-  };
+  return combineParts(parts, lead, null, endTackle, ['hooklink', 'bait', 'hook']);
 }
 
-/** The hooklink rises from the lead to a hookbait below the surface. */
+/** The hooklink rises from the lead to a hookbait in mid-water. */
 function layOutZig(parts: RigParts, lineScale: number): RigLayout {
   const lead = drawLeadSystem(parts);
   const start = lead.hooklinkStart;
-  const end = { x: start.x + 30 + 30 * lineScale, y: -30 - 0.5 * getHooklinkSpan(parts) };
-  const curve: Curve = [start, { x: end.x - 6, y: start.y }, offsetVector(end, -8, 60), end];
+  const rise = getHooklinkSpan(parts) * (0.3 + 0.16 * Math.min(1, lineScale));
+  const end = { x: Math.max(start.x + 44, lead.body.end.x + 26), y: Math.min(start.y, -24) - rise };
+  const curve: Curve = [start, { x: end.x, y: start.y }, offsetVector(end, -8, 0.6 * rise), end];
   const endTackle = drawEndTackle(parts, end);
-  const layout = combineParts(lead, drawHooklink(curve, parts), getCurveMidpoint(curve), endTackle);
-  const surfaceY = end.y - 58;
-  const surfacePath = repeatPath('q10 -5 20 0t20 0'.repeat(24), [{ x: -400, y: surfaceY }]);
-  return {
-    ...layout,
-    figures: [strokePath(surfacePath, 'ripple', 2), ...layout.figures],
-    extent: [...layout.extent, { x: end.x, y: surfaceY + 4 }],
-    topParts: ['hooklink', 'bait', 'hook'],
-    bottomPart: 'lead',
-  };
+  const layout = combineParts(parts, lead, curve, endTackle, ['bait', 'hook']);
+  const carp = drawCruisingCarp(offsetVector(end, -34, -10));
+  return { ...layout, figures: [carp, ...layout.figures] };
 }
 
-/** Arranges `parts` as they fish. `lineScale` below 1 shortens the lines, but not the tackle. */
+/** Arranges `parts` as they fish. `lineScale` scales the length of the lines, but not the tackle. */
 export function layOutRig(parts: RigParts, lineScale: number): RigLayout {
   const { pattern, leadSystem, leadType, presentation, hooklinkLengthCm } = parts;
   if (presentation === 'pop_up') {

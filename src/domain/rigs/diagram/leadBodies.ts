@@ -1,7 +1,7 @@
 import type { LeadType } from '../tackle';
 import { drawMaggot } from './baits';
-import { fillPath, strokePath, type Figure } from './figure';
-import { createEllipsePath, repeatPath, scatterPoints, type Rectangle } from './paths';
+import { fillPath, strokePath, type Figure, type Vector } from './figure';
+import { createEllipsePath, repeatPath, scatterPoints } from './paths';
 
 /** A lead or feeder that is attached at the origin and extends `length` along +x. */
 export interface LeadBody {
@@ -21,14 +21,23 @@ function drawLead(outlinePath: string, shadePath: string, glossPath: string): Fi
   ];
 }
 
-export function drawPellets(area: Rectangle, count: number): Figure[] {
-  const darkPoints = scatterPoints(area, count);
-  const lightPoints = scatterPoints(area, count, count + 1);
+function drawPellets(points: Vector[]): Figure[] {
+  const darkPoints = points.filter((_, index) => Math.sin(index ** 2) < 0.4);
+  const lightPoints = points.filter((point) => !darkPoints.includes(point));
   return [
-    strokePath(repeatPath('l1.4 0.8', darkPoints), 'feedDark', 2.6),
-    strokePath(repeatPath('l1.2 -0.9', lightPoints), 'gloss', 2.4, { opacity: 0.3 }),
+    strokePath(repeatPath('l1 0.6', darkPoints), 'feedDark', 1.9, { opacity: 0.8 }),
+    strokePath(repeatPath('l0.9 -0.7', lightPoints), 'gloss', 1.9, { opacity: 0.35 }),
   ];
 }
+
+/** The pellets inside the half ellipse that a method or hybrid feeder carries. */
+const MOUND_PELLETS = scatterPoints({ x: 8, y: -19, width: 54, height: 21 }, 72).filter(
+  ({ x, y }) => Math.hypot((x - 35) / 26, (y - 2) / 21) < 1,
+);
+const MOUND_FIGURES = [
+  fillPath('M5 3C7 -12 20 -21 36 -21C53 -21 63 -11 64 3Z', 'feed'),
+  ...drawPellets(MOUND_PELLETS),
+];
 
 const MAGGOT_FEEDER_HOLES = [16, 25, 34, 43].flatMap((x) => [
   { x, y: -6.5 },
@@ -90,8 +99,7 @@ export const LEAD_BODIES: Record<LeadType, LeadBody> = {
     topY: -21,
     bottomY: 9,
     figures: [
-      fillPath('M3 4C6 -12 20 -21 37 -21C54 -21 63 -10 64 4Z', 'feed'),
-      ...drawPellets({ x: 17, y: -15, width: 36, height: 17 }, 17),
+      ...MOUND_FIGURES,
       strokePath('M15 4Q14 -7 19 -12M33 4Q32 -9 36 -17M51 4Q50 -7 53 -12', 'frame', 2.6),
       fillPath('M0 -2.5H4V2.5H62V-2.5H66V5Q66 9 61 9H6Q0 9 0 4Z', 'frame'),
       strokePath('M8 8H59', 'lead', 3),
@@ -99,11 +107,10 @@ export const LEAD_BODIES: Record<LeadType, LeadBody> = {
   },
   hybrid_feeder: {
     length: 66,
-    topY: -19,
+    topY: -21,
     bottomY: 9,
     figures: [
-      fillPath('M6 -3C11 -15 24 -19 37 -19C51 -19 60 -14 63 -3Z', 'feed'),
-      ...drawPellets({ x: 18, y: -14.5, width: 35, height: 9 }, 11),
+      ...MOUND_FIGURES,
       fillPath('M0 -3Q30 -3 62 -9Q66 -9 66 -4C66 5 62 9 54 9H14C6 9 0 5 0 -3Z', 'frame'),
       strokePath('M4 -1.6Q30 -2 62 -7', 'gloss', 1, { opacity: 0.35 }),
       strokePath('M18 2.4h5M31 1.8h5M44 1h5', 'feedDark', 2.8),
@@ -117,10 +124,10 @@ export const LEAD_BODIES: Record<LeadType, LeadBody> = {
     figures: [
       strokePath('M0 0L8 13', 'frame', 1.8),
       fillPath('M9 -13H47Q55 -10 53 -3Q57 4 52 9Q51 13 47 13H9Q3 7 5 0Q3 -8 9 -13Z', 'feed'),
-      ...drawPellets({ x: 9, y: -10, width: 41, height: 20 }, 14),
+      ...drawPellets(scatterPoints({ x: 7, y: -10, width: 44, height: 20 }, 36)),
       strokePath(
         'M9 -13H47V13H9ZM9 -4.4H47M9 4.4H47M16.6 -13V13M24.2 -13V13M31.8 -13V13M39.4 -13V13',
-        'frame',
+        'mesh',
         1.8,
       ),
       strokePath('M9 14H47', 'lead', 5),

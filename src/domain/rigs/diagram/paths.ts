@@ -1,4 +1,5 @@
-import type { Vector } from './figure';
+import { RADIANS_PER_DEGREE } from '../../geometry/position';
+import type { Transform, Vector } from './figure';
 
 export interface Rectangle extends Vector {
   width: number;
@@ -8,9 +9,7 @@ export interface Rectangle extends Vector {
 /** A cubic Bézier curve. */
 export type Curve = [start: Vector, startControl: Vector, endControl: Vector, end: Vector];
 
-/** The increments of the R2 low-discrepancy sequence. */
-const SCATTER_STEP: Vector = { x: 0.7548776662, y: 0.569840291 };
-const SCATTER_JITTER = 0.06;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 function formatVectors(vectors: Vector[]): string {
   return vectors.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join(' ');
@@ -24,11 +23,18 @@ export function createCurvePath([start, ...points]: Curve): string {
   return `M${formatVectors([start])}C${formatVectors(points)}`;
 }
 
-export function getCurveMidpoint([start, startControl, endControl, end]: Curve): Vector {
-  return {
-    x: (start.x + 3 * startControl.x + 3 * endControl.x + end.x) / 8,
-    y: (start.y + 3 * startControl.y + 3 * endControl.y + end.y) / 8,
-  };
+/** The position and direction of `curve` at parameter `t`, by De Casteljau's algorithm. */
+export function sampleCurve(curve: Curve, t: number): Transform {
+  function interpolatePoints(points: Vector[]): Vector[] {
+    return points.slice(1).map(({ x, y }, index) => ({
+      x: (1 - t) * points[index].x + t * x,
+      y: (1 - t) * points[index].y + t * y,
+    }));
+  }
+  const [before, after] = interpolatePoints(interpolatePoints(curve));
+  const [position] = interpolatePoints([before, after]);
+  const angleDeg = Math.atan2(after.y - before.y, after.x - before.x) / RADIANS_PER_DEGREE;
+  return { ...position, angleDeg };
 }
 
 /** Repeats `relativePath`, which has only relative commands, from each of `points`. */
@@ -41,14 +47,13 @@ export function createEllipsePath(centre: Vector, radiusX: number, radiusY = rad
   return repeatPath(`m${-radiusX} 0${arc} ${2 * radiusX} 0${arc} ${-2 * radiusX} 0z`, [centre]);
 }
 
-/** `count` deterministic points that cover `area` evenly without forming a visible grid. */
-export function scatterPoints(area: Rectangle, count: number, firstIndex = 1): Vector[] {
-  return Array.from({ length: count }, (_, offset) => {
-    const index = firstIndex + offset;
-    const jitter = SCATTER_JITTER * Math.sin(index * index);
+/** A jittered Fibonacci lattice: `count` deterministic points that cover `area` evenly. */
+export function scatterPoints(area: Rectangle, count: number, seed = 0): Vector[] {
+  return Array.from({ length: count }, (_, index) => {
+    const jitter = Math.sin((index + seed) ** 2);
     return {
-      x: area.x + area.width * ((index * SCATTER_STEP.x + jitter / 4) % 1),
-      y: area.y + area.height * ((index * SCATTER_STEP.y + jitter) % 1),
+      x: area.x + (area.width * (index + (1 + jitter) / 2)) / count,
+      y: area.y + area.height * (((index + seed) * GOLDEN_RATIO + jitter / 16) % 1),
     };
   });
 }
