@@ -1,6 +1,7 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { NavigationProp, ParamListBase } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { pickRigComponents } from '../domain/rigs/pickRigComponents';
 import type { RigEntry } from '../domain/rigs/rigEntry';
@@ -9,6 +10,7 @@ import {
   findTemplateIdByName,
   getNewRigEntryValues,
   rigEntryFormSchema,
+  type RigEntryFormValues,
 } from '../domain/rigs/rigEntryForm';
 import type { Session } from '../domain/session/session';
 import { getTimeline } from '../services/database/entryRepository';
@@ -19,6 +21,9 @@ import { useDiaryQuery } from './useDiaryQuery';
 import { useEntryForm } from './useEntryForm';
 import { useServices } from './useServices';
 import { useStores } from './useStores';
+
+const EMPTY_COMPONENTS = { ...pickRigComponents({}), isCopy: false };
+const EMPTY_RIG = { ...EMPTY_COMPONENTS, rigName: '', rigTemplateId: null };
 
 /** The state of the Rig form. `usePutRigOnRod` sets the route parameters that it reads. */
 export function useRigEntryForm(session: Session, entry: RigEntry | null, rodNo: number | null) {
@@ -49,13 +54,21 @@ export function useRigEntryForm(session: Session, entry: RigEntry | null, rodNo:
     onSaved: () => (params.rigTemplateId ? router.dismissTo('/session') : navigateBack()),
   });
 
+  const [selectedId, isCopy] = useWatch({
+    control: form.control,
+    name: ['rigTemplateId', 'isCopy'],
+  });
+  // Null also when the template was deleted from the rig box while this form was open.
+  const rigTemplateId = findTemplate(selectedId)?.id ?? null;
+
+  function replaceValues(values: Partial<RigEntryFormValues>) {
+    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+  }
+
   /** Replaces the name and every component; a null `templateId` clears them. */
   function selectTemplate(templateId: string | null) {
     const template = findTemplate(templateId);
-    const snapshot = template
-      ? createTemplateSnapshot(template)
-      : { ...pickRigComponents({}), rigName: '', rigTemplateId: null };
-    form.reset({ ...form.getValues(), ...snapshot }, { keepDefaultValues: true });
+    replaceValues(template ? createTemplateSnapshot(template) : EMPTY_RIG);
   }
 
   function linkTemplateByName(rigName: string | null) {
@@ -71,5 +84,14 @@ export function useRigEntryForm(session: Session, entry: RigEntry | null, rodNo:
     if (params.pickedTemplateId) consumePickedTemplate(params.pickedTemplateId);
   }, [params.pickedTemplateId]);
 
-  return { form, templates, selectTemplate, linkTemplateByName };
+  return {
+    form,
+    templates,
+    rigTemplateId,
+    /** True when a rig without a template has components that were copied from another rig. */
+    hasInheritedComponents: isCopy && rigTemplateId === null,
+    selectTemplate,
+    clearComponents: () => replaceValues(EMPTY_COMPONENTS),
+    linkTemplateByName,
+  };
 }

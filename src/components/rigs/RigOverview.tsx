@@ -6,7 +6,9 @@ import { useUnitSettings } from '../../hooks/useSetting';
 import { getRigRecord } from '../../services/database/rigRepository';
 import { Card } from '../ui/Card';
 import { DetailRow } from '../ui/DetailRow';
+import { IconTile } from '../ui/IconTile';
 import { Column } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { StatStrip } from '../ui/StatStrip';
 import { Text } from '../ui/Text';
@@ -18,13 +20,14 @@ import { SuitableBottoms } from './SuitableBottoms';
 const MAX_TITLE_LENGTH = 22;
 
 /** The diagram, record, components and notes of `template`. */
-export function RigOverview({ template }: { template: RigTemplate }) {
+export function RigOverview({ template, onEdit }: { template: RigTemplate; onEdit: () => void }) {
   const { id, name, note, pattern } = template;
   const unitSettings = useUnitSettings();
   const { landedCount, lostCount, maxWeightKg } = useDiaryQuery(getRigRecord, id);
   const maxWeightText =
     maxWeightKg === null ? '–' : formatWeight(maxWeightKg, unitSettings.weightUnit);
   const details = listRigDetails(template, unitSettings);
+  const hasComponents = details.length > 0;
   if (name.length > MAX_TITLE_LENGTH) details.unshift({ label: 'Name', value: name });
   return (
     <Column gap="md">
@@ -43,6 +46,16 @@ export function RigOverview({ template }: { template: RigTemplate }) {
           {details.map((detail) => (
             <DetailRow key={detail.label} {...detail} />
           ))}
+        </RowGroup>
+      )}
+      {!hasComponents && (
+        <RowGroup>
+          <ListRow
+            title="Add the hook, hooklink and lead"
+            subtitle="Until then the picture shows a typical rig."
+            leading={<IconTile icon="hook" />}
+            onPress={onEdit}
+          />
         </RowGroup>
       )}
       {note !== null && (

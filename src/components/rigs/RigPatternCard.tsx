@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { RIG_PATTERN_GUIDES } from '../../data/rigPatterns';
@@ -7,25 +7,32 @@ import type { RigPattern } from '../../domain/rigs/rigComponents';
 import { Card } from '../ui/Card';
 import { Column, layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { RigThumbnail } from './diagram/RigThumbnail';
 import { SuitableBottoms } from './SuitableBottoms';
 
 export function RigPatternCard({ pattern, onPress }: { pattern: RigPattern; onPress: () => void }) {
   const { label, description } = RIG_PATTERN_GUIDES[pattern];
   return (
-    <Card aria-label={label} hasPadding={false} onPress={onPress} style={styles.card}>
-      <Row gap="md">
-        <RigThumbnail rig={getPatternComponents(pattern)} width="48%" />
-        <Column gap="xs" style={layoutStyles.fill}>
-          <Text variant="heading">{label}</Text>
-          <SuitableBottoms pattern={pattern} />
-        </Column>
-      </Row>
-      <View style={styles.description}>
-        <Text variant="secondary" color="textMuted">
+    <Card hasPadding={false}>
+      <Touchable
+        aria-label={label}
+        accessibilityHint={description}
+        onPress={onPress}
+        style={styles.card}
+      >
+        <Row gap="md">
+          <RigThumbnail rig={getPatternComponents(pattern)} width="48%" />
+          <Column gap="xs" style={layoutStyles.fill}>
+            <Text variant="heading">{label}</Text>
+            <SuitableBottoms pattern={pattern} />
+          </Column>
+        </Row>
+
+        <Text variant="secondary" color="textMuted" style={styles.description}>
           {description}
         </Text>
-      </View>
+      </Touchable>
     </Card>
   );
 }

@@ -56,7 +56,7 @@ export function RigTemplateList({ templates }: { templates: readonly RigTemplate
           <EmptyState
             icon="magnify"
             title="No rigs match"
-            hint="Try fewer words, or look through the whole box."
+            hint="Try fewer words, or the other style."
             action={{ label: 'Show all rigs', onPress: () => setFilter(EMPTY_FILTER) }}
           />
         }

@@ -8,7 +8,7 @@ import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { summarizeRig } from './describeRig';
+import { listSummaryLines } from './describeRig';
 import { RigThumbnail } from './diagram/RigThumbnail';
 
 interface RigTemplateRowProps {
@@ -18,7 +18,8 @@ interface RigTemplateRowProps {
 }
 
 export function RigTemplateRow({ template, landedCount, onPress }: RigTemplateRowProps) {
-  const summary = summarizeRig(template, useUnitSettings());
+  const lines = listSummaryLines(template, useUnitSettings());
+  if (lines.length === 0) lines.push(`${DISCIPLINE_LABELS[template.discipline]} rig`);
   return (
     <Card hasPadding={false} onPress={onPress}>
       <Row gap="md" style={styles.row}>
@@ -27,9 +28,11 @@ export function RigTemplateRow({ template, landedCount, onPress }: RigTemplateRo
           <Text variant="heading" numberOfLines={2}>
             {template.name}
           </Text>
-          <Text variant="secondary" color="textMuted" numberOfLines={2}>
-            {summary || `${DISCIPLINE_LABELS[template.discipline]} rig`}
-          </Text>
+          {lines.map((line, index) => (
+            <Text key={index} variant="secondary" color="textMuted" numberOfLines={1}>
+              {line}
+            </Text>
+          ))}
           {landedCount > 0 && (
             <Row gap="xs" style={styles.record}>
               <Icon name="fish" size={SIZES.iconSmall} color="highlight" />

@@ -4,14 +4,13 @@ import { joinParts } from '../../domain/text/joinParts';
 import type { UnitSettings } from '../../domain/units/units';
 import { formatRigComponents } from './formatRigComponents';
 
-/** "Size 4 · Stiff boom, 18 cm · Pop-up"; empty when `rig` has none of these components. */
-export function summarizeRig(rig: RigComponents, unitSettings: UnitSettings): string {
+/** ["Size 4 · Pop-up", "Stiff boom, 18 cm"], without the lines for which `rig` has no value. */
+export function listSummaryLines(rig: RigComponents, unitSettings: UnitSettings): string[] {
   const texts = formatRigComponents(rig, unitSettings);
-  return joinParts([
-    texts.hookSize && `Size ${texts.hookSize}`,
+  return [
+    joinParts([texts.hookSize && `Size ${texts.hookSize}`, texts.presentation]),
     joinParts([texts.hooklink, texts.hooklinkLengthCm], ', '),
-    texts.presentation,
-  ]);
+  ].filter((line) => line !== '');
 }
 
 /** Every component of `rig` that has a value, grouped into labelled rows. */

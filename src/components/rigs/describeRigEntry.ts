@@ -3,7 +3,7 @@ import type { RigEntry } from '../../domain/rigs/rigEntry';
 import { joinParts } from '../../domain/text/joinParts';
 import { normalizeText } from '../../domain/text/normalizeText';
 import type { UnitSettings } from '../../domain/units/units';
-import { summarizeRig } from './describeRig';
+import { listSummaryLines } from './describeRig';
 import { formatRigComponents } from './formatRigComponents';
 
 /** A different rig with more changed components than this is described by its name alone. */
@@ -54,9 +54,10 @@ export function describeRigEntry(
   previous: RigEntry | null,
   unitSettings: UnitSettings,
 ): string {
-  if (previous === null) return summarizeRig(entry, unitSettings);
+  const summary = joinParts(listSummaryLines(entry, unitSettings));
+  if (previous === null) return summary;
   const changes = listChanges(previous, entry, unitSettings);
-  if (isSameRig(previous, entry)) return joinParts(changes) || summarizeRig(entry, unitSettings);
+  if (isSameRig(previous, entry)) return joinParts(changes) || summary;
   const nameChange = `${previous.rigName} → ${entry.rigName}`;
   return changes.length > MAX_VARIANT_CHANGE_COUNT
     ? nameChange

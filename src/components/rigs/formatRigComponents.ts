@@ -19,7 +19,8 @@ export function formatRigComponents(
 
   function formatNumber(name: NumericComponentName) {
     const value = rig[name];
-    return value === null ? null : formatQuantity(value, units[name]);
+    // A form holds NaN while its text is not a number.
+    return value === null || Number.isNaN(value) ? null : formatQuantity(value, units[name]);
   }
 
   return {

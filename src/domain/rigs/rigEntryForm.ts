@@ -15,25 +15,21 @@ import type { RigTemplate } from './rigTemplate';
 export const rigEntryFormSchema = rigEntrySchema.omit(['rodNo']).shape({
   rodNumbers: array(defineInteger(ROD_NUMBER_RANGE)).required().min(1, 'Choose at least one rod'),
   shouldCreateTemplate: defineBoolean(false),
+  /** True when the components were copied from a template or an earlier entry. */
+  isCopy: defineBoolean(false),
 });
 
 export type RigEntryFormValues = InferType<typeof rigEntryFormSchema>;
 
 type RigReference = Pick<RigEntry, 'rigName' | 'rigTemplateId'>;
 
-/** The fields that an entry copies from a template or from an earlier entry. */
-export type RigSnapshot = RigComponents & RigReference;
-
-export function createTemplateSnapshot(template: RigTemplate): RigSnapshot {
-  return { ...pickRigComponents(template), rigName: template.name, rigTemplateId: template.id };
+function createSnapshot({ rigName, rigTemplateId, ...components }: RigComponents & RigReference) {
+  return { ...pickRigComponents(components), rigName, rigTemplateId, isCopy: true };
 }
 
-function createEntrySnapshot(entry: RigEntry): RigSnapshot {
-  return {
-    ...pickRigComponents(entry),
-    rigName: entry.rigName,
-    rigTemplateId: entry.rigTemplateId,
-  };
+/** The form values that an entry copies from `template`. */
+export function createTemplateSnapshot(template: RigTemplate): Partial<RigEntryFormValues> {
+  return createSnapshot({ ...template, rigName: template.name, rigTemplateId: template.id });
 }
 
 /** Preselects a rod only where no other is likely, because a wrong rod would lose its rig. */
@@ -55,7 +51,7 @@ export function getNewRigEntryValues(
   const rodNumbers = rodNo === null ? getDefaultRodNumbers(timeline, discipline) : [rodNo];
   if (template) return { ...createTemplateSnapshot(template), rodNumbers };
   const currentRig = rodNo === null ? null : getRodState(timeline, rodNo).rig;
-  return { ...(currentRig && createEntrySnapshot(currentRig)), rodNumbers };
+  return { ...(currentRig && createSnapshot(currentRig)), rodNumbers };
 }
 
 /**

@@ -4,7 +4,7 @@ import type { RigEntryFormValues } from '../../domain/rigs/rigEntryForm';
 import type { Discipline } from '../../domain/session/session';
 import type { Services } from '../Services';
 import { saveEntry } from './entryRepository';
-import { saveRow } from './rows';
+import { findRow, saveRow } from './rows';
 
 /** Saves one entry for each rod, and a template if the form asks for one. Call it in a transaction. */
 export function saveRigEntries(
@@ -22,7 +22,9 @@ export function saveRigEntries(
     });
   }
 
-  const rigTemplateId = entry.rigTemplateId ?? (shouldCreateTemplate ? createTemplate().id : null);
+  // The template can have been deleted while the form was open.
+  const template = findRow(database, 'rigTemplates', entry.rigTemplateId);
+  const rigTemplateId = template?.id ?? (shouldCreateTemplate ? createTemplate().id : null);
   rodNumbers.forEach((rodNo, index) => {
     const id = index === 0 ? entry.id : createId();
     saveEntry(database, 'rig', { ...entry, id, rodNo, rigTemplateId });

@@ -16,17 +16,12 @@ export default function RigRoute() {
   const template = useRow('rigTemplates', rigTemplateId);
   const putRigOnRod = usePutRigOnRod(rigTemplateId);
   if (!template) return <NotFoundScreen />;
+  const openEditForm = () => router.navigate(`/rigs/${rigTemplateId}/edit`);
   return (
     <StackScreen
       title={template.name}
       subtitle={`Rig box · ${DISCIPLINE_LABELS[template.discipline].toLowerCase()}`}
-      headerAction={
-        <IconButton
-          icon="pencil-outline"
-          label="Edit rig"
-          onPress={() => router.navigate(`/rigs/${rigTemplateId}/edit`)}
-        />
-      }
+      headerAction={<IconButton icon="pencil-outline" label="Edit rig" onPress={openEditForm} />}
       footer={
         <>
           <Button
@@ -43,7 +38,10 @@ export default function RigRoute() {
         </>
       }
     >
-      <RigCatchList rigTemplateId={rigTemplateId} header={<RigOverview template={template} />} />
+      <RigCatchList
+        rigTemplateId={rigTemplateId}
+        header={<RigOverview template={template} onEdit={openEditForm} />}
+      />
     </StackScreen>
   );
 }

@@ -8,6 +8,7 @@ import { EntryFormScreen } from '../../entries/EntryFormScreen';
 import type { EntryFormProps } from '../../entries/EntryRoute';
 import { SwitchField } from '../../form/SwitchField';
 import { TextField } from '../../form/TextField';
+import { Button } from '../../ui/Button';
 import { MoreDetails } from '../../ui/MoreDetails';
 import { RigDiagram } from '../diagram/RigDiagram';
 import { RigChoiceField } from './RigChoiceField';
@@ -17,17 +18,16 @@ import { RigTemplatePicker } from './RigTemplatePicker';
 import { RigTextField } from './RigTextField';
 import { RodsField } from './RodsField';
 
-const TEMPLATE_HINT = 'Changes below are for this trip only. The rig in your box stays as it is.';
+const TEMPLATE_HINT = 'Changes below are for this trip only.';
 
 export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
-  const { form, templates, selectTemplate, linkTemplateByName } = useRigEntryForm(
+  const { form, templates, rigTemplateId, hasInheritedComponents, ...actions } = useRigEntryForm(
     session,
     entry,
     rodNo,
   );
   const { control } = form;
   const { discipline } = session;
-  const rigTemplateId = useWatch({ control, name: 'rigTemplateId' });
   const typedNames = useDiaryQuery(listTypedRigNames);
   return (
     <FormProvider {...form}>
@@ -42,7 +42,7 @@ export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
         <RigTemplatePicker
           templates={templates}
           selectedId={rigTemplateId}
-          onSelect={selectTemplate}
+          onSelect={actions.selectTemplate}
         />
         <TextField
           control={control}
@@ -51,11 +51,20 @@ export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
           placeholder="What you call this rig"
           hint={rigTemplateId && TEMPLATE_HINT}
           suggestions={rigTemplateId === null ? typedNames : []}
-          onValueChange={linkTemplateByName}
+          onValueChange={actions.linkTemplateByName}
         />
-        <RigNumberField name="hookSize" />
+        {hasInheritedComponents && (
+          <Button
+            label="Clear the copied parts"
+            icon="eraser"
+            variant="secondary"
+            isCompact
+            onPress={actions.clearComponents}
+          />
+        )}
         <RigNumberField name="hooklinkLengthCm" />
         <RigTextField name="hooklink" discipline={discipline} />
+        <RigNumberField name="hookSize" />
         {rigTemplateId === null && (
           <SwitchField
             control={control}
@@ -65,7 +74,7 @@ export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
           />
         )}
         <EntryDiagram control={control} />
-        <MoreDetails>
+        <MoreDetails isInitiallyExpanded={entry !== null}>
           <RigPatternField discipline={discipline} />
           <RigChoiceField name="presentation" />
           <RigChoiceField name="leadSystem" />
@@ -84,5 +93,7 @@ export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
 
 /** Also shows the components whose fields are folded. */
 function EntryDiagram({ control }: { control: Control<RigEntryFormValues> }) {
-  return <RigDiagram rig={useWatch({ control, compute: (values) => values })} />;
+  // Without rigName in the result, typing the name causes no render.
+  const rig = useWatch({ control, compute: ({ rigName: _rigName, ...values }) => values });
+  return <RigDiagram rig={rig} />;
 }

@@ -20,7 +20,7 @@ import { RigPatternField } from './RigPatternField';
 import { RigTextField } from './RigTextField';
 
 const DELETE_MESSAGE =
-  'It leaves your rig box, and so does its record. Your sessions and catches keep the rig as you logged it.';
+  'The rig and its record leave your box. Sessions and catches stay as you logged them.';
 
 interface RigTemplateFormProps {
   /** Without an `id`, the form creates a template. */
