@@ -14,7 +14,7 @@ export function useCatchPhoto({ getValues, setValue }: DiaryForm<Catch>, isResto
   const { photoPicker, fileStore } = useServices();
   const stores = useStores();
   const [status, setStatus] = useState<PhotoStatus>(isRestored ? 'picking' : 'idle');
-  const completionRef = useRef<Promise<void>>(null);
+  const completionRef = useRef<Promise<PhotoStatus>>(null);
 
   async function attachPhoto(temporaryUri: string): Promise<PhotoStatus> {
     try {
@@ -45,10 +45,11 @@ export function useCatchPhoto({ getValues, setValue }: DiaryForm<Catch>, isResto
   }
 
   function trackCompletion(finalStatus: Promise<PhotoStatus>) {
-    completionRef.current = finalStatus.then(setStatus, (error: unknown) => {
+    completionRef.current = finalStatus.catch((error: unknown) => {
       console.warn('photoPicker failed', error);
-      setStatus('picker_failed');
+      return 'picker_failed';
     });
+    void completionRef.current.then(setStatus);
   }
 
   const resumePicking = useEffectEvent(() => trackCompletion(attachPendingPhoto()));
@@ -64,9 +65,12 @@ export function useCatchPhoto({ getValues, setValue }: DiaryForm<Catch>, isResto
     },
     /** The file is deleted when the form is saved or discarded. */
     removePhoto: () => setValue('photoPath', null, { shouldDirty: true }),
-    /** A picker closes before it has delivered a large photo; this resolves once it has. */
+    /** A picker closes before it has delivered a large photo. Rejects when that delivery fails. */
     async waitForPhotoPath(): Promise<string | null> {
-      await completionRef.current;
+      if (status === 'picking') {
+        const finalStatus = await completionRef.current;
+        if (finalStatus !== 'idle') throw new Error(`The awaited photo has status ${finalStatus}`);
+      }
       return getValues('photoPath');
     },
   };

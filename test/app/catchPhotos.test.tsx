@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import {
   addStoredPhoto,
@@ -27,6 +28,11 @@ async function openCatchWithPhoto() {
   const { id } = addSessionEntry('catch', { photoPath: await addStoredPhoto(services.fileStore) });
   await renderEntryForm(services, 'catch', { entryId: id });
   return services;
+}
+
+/** `pressButton` would wait for the save, which waits for the picker. */
+async function pressSaveWithoutWaiting() {
+  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
 }
 
 /** Checks that the catch's photo has `expectedByte`, and is the only file in any directory. */
@@ -79,13 +85,31 @@ describe('picking a photo', () => {
     let resolvePick;
     services.photoPicker.pickPhoto = () => new Promise((resolve) => (resolvePick = resolve));
     await pressButton('Gallery');
-    await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+    await pressSaveWithoutWaiting();
     await act(async () => resolvePick(pickResult));
     expectOnlyPhoto(services, 1);
+  });
+
+  it('keeps the form open when the photo that Save waits for fails', async () => {
+    const { photoPicker, database } = await openNewCatch();
+    jest.spyOn(console, 'warn').mockImplementation();
+    let rejectPick;
+    photoPicker.pickPhoto = () => new Promise((_resolve, reject) => (rejectPick = reject));
+    await pressButton('Gallery');
+    await pressSaveWithoutWaiting();
+    await act(async () => rejectPick(new Error('Download failed')));
+    expect(screen).toHavePathname('/entries/catch');
+    expect(listRows(database, 'catches')).toEqual([]);
   });
 });
 
 describe('photo files', () => {
+  it('shows a placeholder when the file cannot be loaded', async () => {
+    await openCatchWithPhoto();
+    fireEvent(screen.UNSAFE_getByType(Image), 'error', { error: 'No such file' });
+    expect(screen.getByRole('img', { name: 'Photo missing' })).toBeOnTheScreen();
+  });
+
   it('keeps the photo when another field is edited', async () => {
     const services = await openCatchWithPhoto();
     await enterText('Weight', '9');

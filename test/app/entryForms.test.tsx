@@ -24,6 +24,7 @@ describe('Feeding form', () => {
     const fixture = createSessionFixture();
     const hotspot = addHotspot(fixture.database, { swimId: fixture.swimId });
     const database = await openNewEntry('feeding', fixture);
+    await pressButton('More methods');
     await selectOption('Bait boat');
     await enterText('Feed', 'Hemp and corn');
     await selectOption('Gravel bar');

@@ -1,73 +1,27 @@
-import { useState } from 'react';
-
-import { SPECIES_LABELS } from '../../data/species';
-import { catchSchema, FISH_WEIGHT_RANGE_KG, type Catch } from '../../domain/catches/catch';
-import { getSetupAtTime } from '../../domain/catches/catchSetupRules';
-import { getCurrentEntryTime } from '../../domain/entries/entryTime';
-import { navigateBack } from '../../hooks/navigateBack';
-import { useCatchDraft } from '../../hooks/useCatchDraft';
-import { useCatchPhoto } from '../../hooks/useCatchPhoto';
-import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useEntryForm } from '../../hooks/useEntryForm';
-import { useServices } from '../../hooks/useServices';
-import { useStores } from '../../hooks/useStores';
-import { useToast } from '../../hooks/useToast';
-import { discardCatchDraft, saveCatch } from '../../services/catches/catchWrites';
-import { findCatchDraft } from '../../services/database/catchDraftRepository';
-import { getTimeline } from '../../services/database/entryRepository';
-import { listPersonalBestCatchIds } from '../../services/database/personalBestRepository';
+import { FISH_WEIGHT_RANGE_KG } from '../../domain/catches/catch';
+import { useCatchForm } from '../../hooks/useCatchForm';
 import { EntryFormScreen } from '../entries/EntryFormScreen';
 import type { EntryFormProps } from '../entries/EntryRoute';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { WeightField } from '../form/WeightField';
 import { IconTile } from '../ui/IconTile';
+import { Notice } from '../ui/Notice';
 import { CatchPhotoField } from './CatchPhotoField';
+import { CatchRodField } from './CatchRodField';
 import { CatchSetupFields } from './CatchSetupFields';
 import { SpeciesField } from './SpeciesField';
 
-const FISH_CARE_REMINDER =
-  'Keep it wet and low over the mat, and let it recover before it swims off.';
+const FISH_CARE_REMINDER = 'Keep it wet and low over the mat, then let it recover.';
 
 export function CatchForm({ session, entry, rodNo }: EntryFormProps<'catch'>) {
-  const { database, clock } = useServices();
-  const stores = useStores();
-  const showToast = useToast();
-  const timeline = useDiaryQuery(getTimeline, session.id);
-  const [restoredDraft] = useState(() => findCatchDraft(database, session.id, entry?.id ?? null));
-
-  const form = useEntryForm(session, {
-    schema: catchSchema,
-    initialValues: entry ?? getNewCatchValues(),
-    onSave: saveWithPhoto,
-    onSaved: leaveSavedForm,
-    onDiscard: discardDraft,
-  });
+  const { form, photo, timeline, restoredDraft, leaveAfterDelete } = useCatchForm(
+    session,
+    entry,
+    rodNo,
+  );
   const { control } = form;
-  useCatchDraft(form, restoredDraft);
-  const photo = useCatchPhoto(form, restoredDraft !== null);
-
-  function getNewCatchValues(): Partial<Catch> {
-    if (session.status === 'ended') return { rodNo };
-    const at = getCurrentEntryTime(session, clock.getTimestamp());
-    return { rodNo, at, ...getSetupAtTime(timeline, { rodNo, at }) };
-  }
-
-  async function saveWithPhoto(values: Catch): Promise<void> {
-    saveCatch(stores, { ...values, photoPath: await photo.waitForPhotoPath() });
-  }
-
-  function leaveSavedForm({ id, species, weightKg }: Catch) {
-    const hasNewWeight = weightKg !== entry?.weightKg;
-    if (hasNewWeight && listPersonalBestCatchIds(database, session.id).includes(id))
-      showToast({ message: `${SPECIES_LABELS[species]}: your heaviest yet!` });
-    navigateBack();
-  }
-
-  function discardDraft() {
-    discardCatchDraft(stores, session.id);
-  }
-
+  const initialCatch = restoredDraft ?? entry;
   return (
     <EntryFormScreen
       form={form}
@@ -75,20 +29,24 @@ export function CatchForm({ session, entry, rodNo }: EntryFormProps<'catch'>) {
       noun="catch"
       session={session}
       entryId={entry?.id}
-      onDeleted={() => {
-        discardDraft();
-        navigateBack();
-      }}
+      onDeleted={leaveAfterDelete}
     >
+      {restoredDraft && (
+        <Notice
+          icon="history"
+          message="The app closed before you saved this catch. Check it and save."
+        />
+      )}
       <WeightField
         control={control}
         name="weightKg"
         label="Weight"
         range={FISH_WEIGHT_RANGE_KG}
         isLarge
-        autoFocus={!entry && !restoredDraft && session.status === 'active'}
+        autoFocus={!initialCatch && session.status === 'active'}
       />
       <SpeciesField control={control} discipline={session.discipline} />
+      <CatchRodField control={control} />
       <CatchPhotoField
         control={control}
         status={photo.status}
@@ -106,7 +64,7 @@ export function CatchForm({ session, entry, rodNo }: EntryFormProps<'catch'>) {
         form={form}
         session={session}
         timeline={timeline}
-        initialCatch={restoredDraft ?? entry}
+        initialCatch={initialCatch}
       />
       <TextField
         control={control}

@@ -7,7 +7,6 @@ import type { DiaryForm } from '../../hooks/useDiaryForm';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { listRecentRigNames } from '../../services/database/suggestionRepository';
 import { HotspotField } from '../form/HotspotField';
-import { RodField } from '../form/RodField';
 import { TextField } from '../form/TextField';
 
 interface CatchSetupFieldsProps {
@@ -18,7 +17,7 @@ interface CatchSetupFieldsProps {
   initialCatch: Catch | null;
 }
 
-/** The rod, and the three fields that follow it. */
+/** The three fields that follow the rod and the time. */
 export function CatchSetupFields({ form, session, timeline, initialCatch }: CatchSetupFieldsProps) {
   const { control } = form;
   const { overrideField, overrideRig } = useCatchSetup(form, timeline, initialCatch);
@@ -26,7 +25,6 @@ export function CatchSetupFields({ form, session, timeline, initialCatch }: Catc
   const rigSuggestions = useDiaryQuery(listRecentRigNames, session.discipline);
   return (
     <>
-      <RodField control={control} name="rodNo" isOptional />
       <HotspotField
         control={control}
         name="hotspotId"

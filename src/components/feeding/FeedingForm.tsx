@@ -10,8 +10,8 @@ import { findLastFeeding } from '../../services/database/feedingRepository';
 import { listRecentFeeds } from '../../services/database/suggestionRepository';
 import { EntryFormScreen } from '../entries/EntryFormScreen';
 import type { EntryFormProps } from '../entries/EntryRoute';
-import { ChipField } from '../form/ChipField';
 import { HotspotField } from '../form/HotspotField';
+import { RankedChipField } from '../form/RankedChipField';
 import { TextField } from '../form/TextField';
 import { createOptions } from '../ui/options';
 import { FeedAmountFields } from './FeedAmountFields';
@@ -52,10 +52,12 @@ export function FeedingForm({ session, entry }: EntryFormProps<'feeding'>) {
       {!entry && lastFeeding && (
         <LastFeedingCard feeding={lastFeeding} onRepeat={() => repeatFeeding(lastFeeding)} />
       )}
-      <ChipField
+      <RankedChipField
         control={control}
         name="method"
         label="Method"
+        columnCount={2}
+        expandLabel="More methods"
         options={createOptions(
           FEEDING_METHODS_BY_DISCIPLINE[session.discipline],
           FEEDING_METHOD_LABELS,

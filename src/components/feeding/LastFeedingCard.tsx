@@ -29,8 +29,8 @@ export function LastFeedingCard({
           title={describeFeeding(feeding)}
           subtitle={joinParts([
             formatDayAndTime(feeding.at, clock.getTimestamp()),
-            hotspot?.label,
             feeding.quantityKg !== null && formatWeight(feeding.quantityKg, weightUnit),
+            hotspot?.label,
           ])}
           leading={<IconTile icon="grain" />}
           numberOfLines={2}

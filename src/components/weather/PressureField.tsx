@@ -32,7 +32,7 @@ export function PressureField({ control, hint, previousPressureHpa }: PressureFi
         <ChipRow>
           <Chip
             label={`Still ${PRESSURE_NOTATION.formatValue(previousPressureHpa)}`}
-            icon="check"
+            icon="equal"
             isSelected={field.value === previousPressureHpa}
             onPress={() => field.onChange(previousPressureHpa)}
           />

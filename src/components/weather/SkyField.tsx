@@ -1,5 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { SKY_LABELS, type SkyCondition } from '../../data/weather';
@@ -27,6 +27,7 @@ export function SkyField({
   hint: string | null;
 }) {
   const { colors } = useTheme();
+  const flexBasis = SIZES.largeTouchTarget * useWindowDimensions().fontScale;
   const { field, fieldState } = useController({ control, name: 'sky' });
   return (
     <Field label="Sky" hint={hint} error={fieldState.error?.message}>
@@ -43,7 +44,7 @@ export function SkyField({
               onPress={() => field.onChange(isSelected ? null : sky)}
               style={[
                 styles.tile,
-                { backgroundColor: isSelected ? colors.primary : colors.surfaceRaised },
+                { flexBasis, backgroundColor: isSelected ? colors.primary : colors.surfaceRaised },
               ]}
             >
               <Icon name={SKY_ICONS[sky]} size={SIZES.iconLarge} color={foreground} />
@@ -62,7 +63,6 @@ const styles = StyleSheet.create({
   tiles: { flexWrap: 'wrap', paddingVertical: SPACING.xs },
   tile: {
     flexGrow: 1,
-    minWidth: SIZES.largeTouchTarget,
     alignItems: 'center',
     paddingVertical: SPACING.sm,
     paddingHorizontal: SPACING.xs,

@@ -68,18 +68,15 @@ export function WeatherFields({
         hint={describePrevious('pressureHpa', 'hPa')}
         previousPressureHpa={findObservation(earlierEntries, 'pressureHpa')?.value}
       />
-      <Row style={styles.columns}>
-        {TEMPERATURE_FIELDS.map((field) => (
-          <View key={field.name} style={layoutStyles.fill}>
-            <NumberField
-              {...field}
-              control={control}
-              hint={describePrevious(field.name, '°C')}
-              notation={TEMPERATURE_NOTATION}
-            />
-          </View>
-        ))}
-      </Row>
+      {TEMPERATURE_FIELDS.map((field) => (
+        <NumberField
+          key={field.name}
+          {...field}
+          control={control}
+          hint={describePrevious(field.name, '°C')}
+          notation={TEMPERATURE_NOTATION}
+        />
+      ))}
     </>
   );
 }

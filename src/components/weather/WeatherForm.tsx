@@ -45,7 +45,7 @@ export function WeatherForm({ session, entry }: EntryFormProps<'weather'>) {
         control={control}
         name="note"
         label="Note"
-        placeholder="What changed, and how the fish reacted"
+        placeholder="How the fish reacted"
         multiline
       />
     </EntryFormScreen>

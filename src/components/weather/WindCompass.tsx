@@ -105,5 +105,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
     borderWidth: SIZES.border,
+    borderStyle: 'dashed',
   },
 });

@@ -19,12 +19,11 @@ export function saveCatchDraft(database: Database, { photoPath, ...values }: Cat
   );
 }
 
-/** Does nothing when `sessionId` has no draft. */
+/** Throws when `sessionId` has no draft, as happens once its form has been discarded. */
 export function setCatchDraftPhoto(database: Database, sessionId: string, photoPath: string): void {
-  database.runSync('UPDATE catchDrafts SET photoPath = ? WHERE sessionId = ?', [
-    photoPath,
-    sessionId,
-  ]);
+  const draft = findSessionDraft(database, sessionId);
+  if (!draft) throw new Error(`No catch draft for sessionId ${sessionId}`);
+  saveCatchDraft(database, { ...draft, photoPath });
 }
 
 export function deleteCatchDraft(database: Database, sessionId: string): void {
@@ -48,13 +47,17 @@ export function listCatchDrafts(database: Database): CatchDraft[] {
   });
 }
 
+function findSessionDraft(database: Database, sessionId: string): CatchDraft | undefined {
+  return listCatchDrafts(database).find((draft) => draft.sessionId === sessionId);
+}
+
 /** The draft of an edit of `catchId`, or of a new catch in `sessionId` when `catchId` is null. */
 export function findCatchDraft(
   database: Database,
   sessionId: string,
   catchId: string | null,
 ): CatchDraft | null {
-  const draft = listCatchDrafts(database).find((candidate) => candidate.sessionId === sessionId);
+  const draft = findSessionDraft(database, sessionId);
   if (!draft) return null;
   const editedCatchId = isDraftOfEdit(draft) ? draft.id : null;
   return editedCatchId === catchId ? draft : null;

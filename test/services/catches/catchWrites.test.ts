@@ -1,5 +1,6 @@
 import {
   addDraftPhoto,
+  discardCatchDraft,
   persistCatchDraft,
   saveCatch,
 } from '../../../src/services/catches/catchWrites';
@@ -97,6 +98,19 @@ describe('catch drafts', () => {
     const { database, fishCatch } = createEditDraft();
     deleteRow(database, 'sessions', fishCatch.sessionId);
     expect(listCatchDrafts(database)).toEqual([]);
+  });
+
+  it('leaves no file when a photo arrives after its draft was discarded', async () => {
+    const {
+      stores,
+      photoPicker,
+      fileStore,
+      fishCatch: { sessionId },
+    } = createEditDraft();
+    const { temporaryUri } = await photoPicker.pickPhoto('gallery');
+    discardCatchDraft(stores, sessionId);
+    await expect(addDraftPhoto(stores, sessionId, temporaryUri)).rejects.toThrow('No catch draft');
+    expect(fileStore.listFileUris('file:///')).toEqual([]);
   });
 
   it('does not offer the draft of an edit to a new catch', () => {
