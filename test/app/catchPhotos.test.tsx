@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Linking } from 'react-native';
 
 import {
   addStoredPhoto,
@@ -60,6 +61,14 @@ describe('picking a photo', () => {
     await pressButton('Camera');
     expect(screen.getByText(CAMERA_DENIED_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Gallery' })).toBeEnabled();
+  });
+
+  it('links to the system settings after a denied camera permission', async () => {
+    const { photoPicker } = await openNewCatch();
+    photoPicker.statusBySource.camera = 'denied';
+    await pressButton('Camera');
+    await pressButton('Open system settings');
+    expect(Linking.openSettings).toHaveBeenCalledTimes(1);
   });
 
   it('omits the photo without a message when the library permission is denied', async () => {
