@@ -6,7 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { TRANSITION_DURATION_MS } from '../../constants/theme';
 import type { Size } from '../../domain/map/viewport';
-import { constrainPhoto, FITTED_TRANSFORM, zoomPhoto } from '../../domain/session/photoZoom';
+import { IDENTITY_ZOOM } from '../../domain/map/zoom';
+import { constrainPhoto, zoomPhoto } from '../../domain/session/photoZoom';
 import { useTheme } from '../../hooks/useTheme';
 import { CatchPhoto } from '../catches/CatchPhoto';
 import { layoutStyles } from '../ui/layout';
@@ -28,47 +29,42 @@ interface ZoomablePhotoProps {
 export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhotoProps) {
   const { colors } = useTheme();
   const [aspectRatio, setAspectRatio] = useState(frame.width / frame.height);
-  const transform = useSharedValue(FITTED_TRANSFORM);
+  const zoom = useSharedValue(IDENTITY_ZOOM);
 
-  const getZoomedTransform = (scale: number, frameX: number, frameY: number) => {
+  const getScaledZoom = (scale: number, frameX: number, frameY: number) => {
     'worklet';
     const focus = { x: frameX - frame.width / 2, y: frameY - frame.height / 2 };
-    return constrainPhoto(zoomPhoto(transform.get(), scale, focus), frame, aspectRatio);
+    return constrainPhoto(zoomPhoto(zoom.get(), scale, focus), frame, aspectRatio);
   };
 
   const pinchGesture = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
-    transform.set(getZoomedTransform(transform.get().scale * scaleChange, focalX, focalY));
+    zoom.set(getScaledZoom(zoom.get().scale * scaleChange, focalX, focalY));
   });
 
   const doubleTapGesture = Gesture.Tap()
     .numberOfTaps(2)
     .onStart(({ x, y }) => {
-      const scale = transform.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
-      transform.set(withTiming(getZoomedTransform(scale, x, y), TIMING_CONFIG));
+      const scale = zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE;
+      zoom.set(withTiming(getScaledZoom(scale, x, y), TIMING_CONFIG));
     });
 
   const panGesture = Gesture.Pan()
-    .withTestId('photo-pan')
     .maxPointers(1)
     .onChange(({ changeX, changeY }) => {
-      const { scale, x, y } = transform.get();
-      const movedTransform = { scale, x: x + changeX, y: y + changeY };
-      transform.set(
-        scale > 1
-          ? constrainPhoto(movedTransform, frame, aspectRatio)
-          : { ...movedTransform, y: 0 },
-      );
+      const { scale, x, y } = zoom.get();
+      const movedZoom = { scale, x: x + changeX, y: y + changeY };
+      zoom.set(scale > 1 ? constrainPhoto(movedZoom, frame, aspectRatio) : { ...movedZoom, y: 0 });
     })
     .onEnd(({ translationX }, isCompleted) => {
-      if (transform.get().scale > 1) return;
-      transform.set(withTiming(FITTED_TRANSFORM, TIMING_CONFIG));
+      if (zoom.get().scale > 1) return;
+      zoom.set(withTiming(IDENTITY_ZOOM, TIMING_CONFIG));
       if (isCompleted && Math.abs(translationX) >= MIN_SWIPE_DISTANCE) {
         scheduleOnRN(onSwipe, -Math.sign(translationX));
       }
     });
 
-  const transformStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = transform.get();
+  const zoomStyle = useAnimatedStyle(() => {
+    const { scale, x, y } = zoom.get();
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
 
@@ -77,7 +73,7 @@ export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhot
       gesture={Gesture.Race(doubleTapGesture, Gesture.Simultaneous(pinchGesture, panGesture))}
     >
       <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[layoutStyles.fill, transformStyle]}>
+        <Animated.View style={[layoutStyles.fill, zoomStyle]}>
           <CatchPhoto
             photoPath={photoPath}
             label={label}

@@ -1,42 +1,28 @@
 import type { ScreenPoint, Size } from '../map/viewport';
+import { scaleZoom, type Zoom } from '../map/zoom';
+import { clampToRange, type Range } from '../numbers/range';
 
 // Gesture callbacks call these functions on the UI thread, so each is a worklet.
-// Coordinates are in dp from the centre of the frame.
+// Coordinates are in dp from the centre of the frame; at scale 1 the photo fits the frame.
 
-/** The photo is scaled about its centre, which then lies at (x, y). */
-type PhotoTransform = Record<'scale' | 'x' | 'y', number>;
+const SCALE_RANGE: Range = { min: 1, max: 6 };
 
-export const FITTED_TRANSFORM: PhotoTransform = { scale: 1, x: 0, y: 0 };
-const MAX_SCALE = 6;
-
-/** Changes the scale, within its range, and keeps the part of the photo at `focus` stationary. */
-export function zoomPhoto(
-  transform: PhotoTransform,
-  scale: number,
-  focus: ScreenPoint,
-): PhotoTransform {
+/** Sets the scale, within its range, and keeps the part of the photo at `focus` stationary. */
+export function zoomPhoto(zoom: Zoom, targetScale: number, focus: ScreenPoint): Zoom {
   'worklet';
-  const clampedScale = Math.min(MAX_SCALE, Math.max(1, scale));
-  const ratio = clampedScale / transform.scale;
-  return {
-    scale: clampedScale,
-    x: focus.x + (transform.x - focus.x) * ratio,
-    y: focus.y + (transform.y - focus.y) * ratio,
-  };
+  const scale = clampToRange(targetScale, SCALE_RANGE);
+  // The product in scaleZoom can miss 1 by a rounding error.
+  return { ...scaleZoom(zoom, scale / zoom.scale, focus), scale };
 }
 
 function clampOffset(offset: number, photoLength: number, frameLength: number): number {
   'worklet';
   const maxOffset = (photoLength - frameLength) / 2;
-  return maxOffset > 0 ? Math.min(maxOffset, Math.max(-maxOffset, offset)) : 0;
+  return maxOffset > 0 ? clampToRange(offset, { min: -maxOffset, max: maxOffset }) : 0;
 }
 
 /** Centres the photo on an axis where it fits `frame`, and otherwise keeps the frame covered. */
-export function constrainPhoto(
-  { scale, x, y }: PhotoTransform,
-  frame: Size,
-  aspectRatio: number,
-): PhotoTransform {
+export function constrainPhoto({ scale, x, y }: Zoom, frame: Size, aspectRatio: number): Zoom {
   'worklet';
   const photoWidth = scale * Math.min(frame.width, frame.height * aspectRatio);
   return {

@@ -1,15 +1,16 @@
-import { constrainPhoto, FITTED_TRANSFORM, zoomPhoto } from '../../../src/domain/session/photoZoom';
+import { IDENTITY_ZOOM } from '../../../src/domain/map/zoom';
+import { constrainPhoto, zoomPhoto } from '../../../src/domain/session/photoZoom';
 
 describe('zoomPhoto', () => {
   it('keeps the focus stationary', () => {
-    expect(zoomPhoto(FITTED_TRANSFORM, 3, { x: 50, y: -20 })).toEqual({ scale: 3, x: -100, y: 40 });
+    expect(zoomPhoto(IDENTITY_ZOOM, 3, { x: 50, y: -20 })).toEqual({ scale: 3, x: -100, y: 40 });
   });
 
   it.each([
     [0.5, 1],
     [20, 6],
   ])('clamps a scale of %d to %d', (scale, expectedScale) => {
-    expect(zoomPhoto(FITTED_TRANSFORM, scale, { x: 0, y: 0 }).scale).toBe(expectedScale);
+    expect(zoomPhoto(IDENTITY_ZOOM, scale, { x: 0, y: 0 }).scale).toBe(expectedScale);
   });
 });
 
