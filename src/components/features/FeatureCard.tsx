@@ -33,24 +33,25 @@ export function FeatureCard({
         <View style={layoutStyles.fill}>
           <Row>
             <Text variant="heading">{title}</Text>
-            {markedLabel ? (
-              <Text
-                variant="caption"
-                color="hotspot"
-                numberOfLines={1}
-                style={layoutStyles.shrink}
-              >{`Marked: ${markedLabel}`}</Text>
-            ) : null}
+            <Text
+              variant="caption"
+              color="hotspot"
+              align="right"
+              numberOfLines={1}
+              style={layoutStyles.fill}
+            >
+              {markedLabel && `Marked: ${markedLabel}`}
+            </Text>
+            <Icon
+              name={markedLabel ? 'map-marker-check' : 'map-marker-plus-outline'}
+              color={markedLabel ? 'hotspot' : 'primary'}
+            />
           </Row>
           <Text variant="secondary">{reason}</Text>
           <Text variant="secondary" color="textMuted">
             {positionText}
           </Text>
         </View>
-        <Icon
-          name={markedLabel ? 'map-marker-check' : 'map-marker-plus-outline'}
-          color={markedLabel ? 'hotspot' : 'primary'}
-        />
       </Row>
     </Card>
   );

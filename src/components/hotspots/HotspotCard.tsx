@@ -10,7 +10,6 @@ import type { Hotspot } from '../../domain/hotspots/hotspot';
 import type { Swim } from '../../domain/venues/swim';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useTheme } from '../../hooks/useTheme';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
 import { getHotspotRecord } from '../../services/database/hotspotRepository';
@@ -41,9 +40,9 @@ export function HotspotCard({ hotspot, swim, bed, collapsedHeight, onClose }: Ho
   const tryWriteDiary = useTryWriteDiary();
   const record = useDiaryQuery(getHotspotRecord, hotspot.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
-  const { size: viewportSize, onLayout } = useLayoutSize();
-  const hasOverflow = viewportSize !== null && Math.round(contentHeight - viewportSize.height) > 0;
+  const hasDetailLines = Boolean(
+    hotspot.landmark || hotspot.note || record.lastFishedAt || bed.bottom,
+  );
   const minHeight = collapsedHeight + insets.bottom;
 
   function confirmDelete() {
@@ -91,7 +90,7 @@ export function HotspotCard({ hotspot, swim, bed, collapsedHeight, onClose }: Ho
             )}
           </Text>
         </View>
-        {(hasOverflow || isExpanded) && (
+        {hasDetailLines && (
           <IconButton
             icon={isExpanded ? 'chevron-down' : 'chevron-up'}
             label={isExpanded ? 'Show less' : 'Show all details'}
@@ -102,12 +101,14 @@ export function HotspotCard({ hotspot, swim, bed, collapsedHeight, onClose }: Ho
         )}
         <IconButton icon="close" label="Close hotspot" onPress={onClose} />
       </Row>
-      <ScrollView
-        alwaysBounceVertical={false}
-        onLayout={onLayout}
-        onContentSizeChange={(_, height) => setContentHeight(height)}
-      >
-        <HotspotDetails hotspot={hotspot} swim={swim} bed={bed} record={record} />
+      <ScrollView alwaysBounceVertical={false}>
+        <HotspotDetails
+          hotspot={hotspot}
+          swim={swim}
+          bed={bed}
+          record={record}
+          isExpanded={isExpanded}
+        />
       </ScrollView>
       <Row style={styles.actions}>
         <IconButton

@@ -1,8 +1,13 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { GUTTER, SIZES } from '../../constants/theme';
+import { GUTTER, SIZES, SPACING } from '../../constants/theme';
 import { BOTTOM_LABELS } from '../../data/labels';
-import { formatDirection, formatDistance, formatWraps } from '../../domain/geometry/formatPosition';
+import {
+  formatDirection,
+  formatDistance,
+  formatWraps,
+  formatWrapsMagnitude,
+} from '../../domain/geometry/formatPosition';
 import type { BedSample } from '../../domain/hotspots/createBedSampler';
 import { formatBedDepth } from '../../domain/hotspots/formatBedDepth';
 import type { Hotspot } from '../../domain/hotspots/hotspot';
@@ -30,14 +35,25 @@ interface HotspotDetailsProps {
   swim: Swim;
   bed: BedSample;
   record: HotspotRecord;
+  isExpanded: boolean;
 }
 
-function DetailLine({ icon, text }: { icon: IconName; text: string | null }) {
+interface DetailLineProps {
+  icon: IconName;
+  text: string | null;
+  isExpanded: boolean;
+}
+
+function DetailLine({ icon, text, isExpanded }: DetailLineProps) {
   if (!text) return null;
   return (
     <Row style={styles.line}>
       <Icon name={icon} size={SIZES.iconSmall} color="textMuted" />
-      <Text variant="secondary" style={layoutStyles.fill}>
+      <Text
+        variant="secondary"
+        numberOfLines={isExpanded ? undefined : 1}
+        style={layoutStyles.fill}
+      >
         {text}
       </Text>
     </Row>
@@ -50,18 +66,22 @@ function describeReference(angleDeg: number, { landmark }: Swim): string {
 }
 
 /** The body of a hotspot's card, with what the cast needs first. */
-export function HotspotDetails({ hotspot, swim, bed, record }: HotspotDetailsProps) {
+export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: HotspotDetailsProps) {
   const { clock } = useServices();
   const { lengthUnit, weightUnit } = useUnitSettings();
   const { angleDeg, wraps, landmark, rodClipWraps, spodClipWraps, note } = hotspot;
   const { maxWeightKg, lastFishedAt } = record;
+  const formatClip = (clipWraps: number) =>
+    swim.distanceMode === 'wraps'
+      ? formatWrapsMagnitude(clipWraps)
+      : formatDistance(clipWraps, swim, lengthUnit);
   const clipLabels = [
-    rodClipWraps !== null && `Rod clip ${formatDistance(rodClipWraps, swim, lengthUnit)}`,
-    spodClipWraps !== null && `Spod clip ${formatDistance(spodClipWraps, swim, lengthUnit)}`,
+    rodClipWraps !== null && `Rod clip ${formatClip(rodClipWraps)}`,
+    spodClipWraps !== null && `Spod clip ${formatClip(spodClipWraps)}`,
   ].filter((label) => label !== false);
 
   return (
-    <>
+    <View style={styles.details}>
       <StatStrip
         stats={[
           {
@@ -78,7 +98,7 @@ export function HotspotDetails({ hotspot, swim, bed, record }: HotspotDetailsPro
           },
         ]}
       />
-      <Column style={styles.lines}>
+      <Column gap="xs" style={styles.lines}>
         {clipLabels.length > 0 && (
           <Row style={styles.badges}>
             {clipLabels.map((label) => (
@@ -86,24 +106,35 @@ export function HotspotDetails({ hotspot, swim, bed, record }: HotspotDetailsPro
             ))}
           </Row>
         )}
-        <DetailLine icon="crosshairs" text={landmark && `Aim at: ${landmark}`} />
+        <DetailLine
+          icon="crosshairs"
+          isExpanded={isExpanded}
+          text={landmark && `Aim at: ${landmark}`}
+        />
         <DetailLine
           icon="trophy-outline"
+          isExpanded={isExpanded}
           text={joinParts([
             maxWeightKg !== null && `Heaviest ${formatWeight(maxWeightKg, weightUnit)}`,
             describeFeed(record, weightUnit),
             lastFishedAt && `Last fished ${formatDate(lastFishedAt, clock.getTimestamp())}`,
           ])}
         />
-        <DetailLine icon="note-text-outline" text={note} />
-        {bed.bottom && <SuitableRigs bottom={bed.bottom} />}
+        <DetailLine icon="note-text-outline" isExpanded={isExpanded} text={note} />
+        {bed.bottom && (
+          <View style={styles.line}>
+            <SuitableRigs bottom={bed.bottom} />
+          </View>
+        )}
       </Column>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  lines: { paddingHorizontal: GUTTER },
-  line: { alignItems: 'flex-start' },
+  details: { paddingHorizontal: SPACING.xs },
+  lines: { paddingHorizontal: GUTTER - SPACING.xs },
+  // As high as a badge, so that the collapsed card ends between two lines.
+  line: { minHeight: SPACING.xxl, justifyContent: 'center' },
   badges: { flexWrap: 'wrap' },
 });

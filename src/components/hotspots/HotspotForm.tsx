@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { HOTSPOT_TYPE_LABELS } from '../../data/labels';
@@ -74,16 +74,13 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
     onSave: (values) => writeDiary((database) => saveRow(database, 'hotspots', values)),
   });
   const { control, setValue } = form;
-  const [id, type, angleDeg, wraps] = useWatch({
+  const [type, angleDeg, wraps] = useWatch({
     control,
-    name: ['id', 'type', 'angleDeg', 'wraps'],
+    name: ['type', 'angleDeg', 'wraps'],
   });
   const position = { angleDeg, wraps };
   const bed = sampleBed(position);
-  const otherHotspots = useMemo(
-    () => hotspots.filter((hotspot) => hotspot.id !== id),
-    [hotspots, id],
-  );
+  const otherHotspots = hotspots.filter(({ id }) => id !== storedId);
 
   function moveHotspot(nextPosition: PolarPosition) {
     setValue('angleDeg', nextPosition.angleDeg, { shouldDirty: true });
@@ -108,12 +105,7 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
         ) : null
       }
       preview={
-        <HotspotPreview
-          survey={{ ...survey, hotspots: otherHotspots }}
-          position={position}
-          type={type}
-          bed={bed}
-        />
+        <HotspotPreview swim={swim} readings={readings} position={position} type={type} bed={bed} />
       }
     >
       <PositionSteppers
@@ -129,7 +121,7 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
         suggestions={COMMON_LABELS.map((label) => makeLabelUnique(label, otherHotspots))}
         onValueChange={() => setIsLabelSuggested(false)}
       />
-      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
+      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} isScrollable />
       <MoreDetails isInitiallyExpanded={Boolean(landmark || rodClipWraps || spodClipWraps || note)}>
         <TextField
           control={control}

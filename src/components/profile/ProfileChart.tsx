@@ -27,8 +27,17 @@ interface ProfileChartProps extends MapViewProps {
 }
 
 /** Both axes span the whole survey, so that the sections of different lines can be compared. */
-export function ProfileChart({ line, size, ...props }: ProfileChartProps) {
-  const { swim, readings, hotspots, selectedHotspotId } = props;
+export function ProfileChart({
+  line,
+  size,
+  swim,
+  readings,
+  hotspots,
+  selectedHotspotId,
+  onHotspotPress,
+  onReadingPress,
+  onBackgroundPress,
+}: ProfileChartProps) {
   const lengthUnit = useSetting('lengthUnit');
   const showMarkers = useSetting('showMarkers');
   const showDepthLabels = useSetting('showDepthLabels');
@@ -57,13 +66,13 @@ export function ProfileChart({ line, size, ...props }: ProfileChartProps) {
 
   function handleTap(touch: ScreenPoint) {
     const hotspotId = findTouchedHotspotId({ pins, labels }, touch);
-    if (hotspotId) return props.onHotspotPress(hotspotId);
+    if (hotspotId) return onHotspotPress(hotspotId);
     const marker = findTouchedMarker(markers, touch, (point, depthM = 0) => ({
       x: scale.getX(convertToPolarPosition(point, swim.wrapLengthM).wraps),
       y: scale.getY(depthM),
     }));
-    if (marker) props.onReadingPress(marker.reading.id);
-    else props.onBackgroundPress();
+    if (marker) onReadingPress(marker.reading.id);
+    else onBackgroundPress();
   }
 
   const tapGesture = Gesture.Tap()

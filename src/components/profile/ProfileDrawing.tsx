@@ -13,7 +13,7 @@ import type { ProfileScale } from '../../domain/profile/createProfileScale';
 import { PROFILE_MARKER_RADIUS } from '../../domain/profile/layOutProfileLabels';
 import type { Swim } from '../../domain/venues/swim';
 import { useTheme } from '../../hooks/useTheme';
-import { ProfileAxes } from './ProfileAxes';
+import { ProfileCaptions } from './ProfileCaptions';
 
 const WATER_COLORS = DEPTH_RAMP.slice(2);
 const BED_STROKE_WIDTH = 5;
@@ -124,7 +124,7 @@ export function ProfileDrawing({ profile, scale, size, swim, showMarkers }: Prof
             />
           ))}
       </G>
-      <ProfileAxes scale={scale} swim={swim} />
+      <ProfileCaptions profile={profile} scale={scale} swim={swim} />
     </Svg>
   );
 }

@@ -19,13 +19,14 @@ interface ProfileLinePickerProps {
   onChange: (angleDeg: number) => void;
 }
 
+function describeReadings({ length }: ProfileLine['readings']): string {
+  return length > 0 ? formatCount(length, 'reading') : 'estimated';
+}
+
 export function ProfileLinePicker({ lines, line, onChange }: ProfileLinePickerProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const index = lines.indexOf(line);
-  const label = joinParts([
-    formatDirection(line.angleDeg),
-    formatCount(line.readings.length, 'reading'),
-  ]);
+  const label = joinParts([formatDirection(line.angleDeg), describeReadings(line.readings)]);
   return (
     <Row style={styles.picker}>
       <IconButton
@@ -54,7 +55,7 @@ export function ProfileLinePicker({ lines, line, onChange }: ProfileLinePickerPr
             value: angleDeg,
             label: formatDirection(angleDeg),
             description: joinParts([
-              formatCount(readings.length, 'reading'),
+              describeReadings(readings),
               ...hotspots.map((hotspot) => hotspot.label),
             ]),
           }))}

@@ -76,4 +76,4 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
   );
 }
 
-const styles = StyleSheet.create({ covered: { opacity: 0 } });
+const styles = StyleSheet.create({ covered: { opacity: 0, pointerEvents: 'none' } });

@@ -21,7 +21,7 @@ export function SwimMenuButton({ swimId }: { swimId: string }) {
             },
             {
               label: 'Find features',
-              description: 'Bars, holes, drop-offs, hard patches',
+              description: 'Bars, holes and hard patches',
               icon: 'radar',
               onPress: () => router.navigate(`/swims/${swimId}/features`),
             },

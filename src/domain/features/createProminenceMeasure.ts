@@ -1,8 +1,9 @@
 import type { Sample } from './createSamples';
 import { NEIGHBOURHOOD_RADIUS_M, NOISE_TOLERANCE_M } from './reliefFeature';
 
-/** Slightly under π, so that two samples on one cast line enclose those between them. */
-const ENCLOSING_SPAN_RAD = Math.PI - 1e-6;
+/** A cross product within this of 0 is collinear, as those along one cast line are. */
+const COLLINEARITY_TOLERANCE = 1e-6;
+const MAX_SQUARED_DISTANCE_M2 = NEIGHBOURHOOD_RADIUS_M ** 2;
 
 /** Returns the prominence of `samples[index]` in metres, or 0 when it is within the noise. */
 export type ProminenceMeasure = (index: number, excludedIndices?: ReadonlySet<number>) => number;
@@ -23,30 +24,31 @@ export function createProminenceMeasure(
   const ysM = samples.map(({ yM }) => yM);
   const anglesDeg = samples.map(({ angleDeg }) => angleDeg);
   const wrapCounts = samples.map(({ wraps }) => wraps);
-  const maxSquaredDistanceM2 = NEIGHBOURHOOD_RADIUS_M ** 2;
 
-  /** Adds `otherIndices`, lowest first, until their bearings from `index` span half a turn. */
+  /** Widens a cone from `index` to hold `otherIndices`, lowest first, until it spans half a turn. */
   function measureInPlane(index: number, otherIndices: number[], xs: number[], ys: number[]) {
     const maxElevationM = elevationsM[index] - NOISE_TOLERANCE_M;
-    let firstBearingRad: number | null = null;
-    let minOffsetRad = 0;
-    let maxOffsetRad = 0;
+    let left: { x: number; y: number } | undefined;
+    let right: typeof left;
     for (const otherIndex of otherIndices) {
       if (elevationsM[otherIndex] > maxElevationM) break;
       const deltaXM = xsM[otherIndex] - xsM[index];
       const deltaYM = ysM[otherIndex] - ysM[index];
-      if (deltaXM * deltaXM + deltaYM * deltaYM > maxSquaredDistanceM2) continue;
+      if (deltaXM * deltaXM + deltaYM * deltaYM > MAX_SQUARED_DISTANCE_M2) continue;
 
-      const bearingRad = Math.atan2(ys[otherIndex] - ys[index], xs[otherIndex] - xs[index]);
-      firstBearingRad ??= bearingRad;
-      let offsetRad = bearingRad - firstBearingRad;
-      if (offsetRad > Math.PI) offsetRad -= 2 * Math.PI;
-      else if (offsetRad < -Math.PI) offsetRad += 2 * Math.PI;
-      if (offsetRad < minOffsetRad) minOffsetRad = offsetRad;
-      else if (offsetRad > maxOffsetRad) maxOffsetRad = offsetRad;
-      if (maxOffsetRad - minOffsetRad >= ENCLOSING_SPAN_RAD) {
-        return elevationsM[index] - elevationsM[otherIndex];
-      }
+      const x = xs[otherIndex] - xs[index];
+      const y = ys[otherIndex] - ys[index];
+      left ??= { x, y };
+      right ??= left;
+      const pastLeft = left.x * y - left.y * x;
+      const pastRight = right.y * x - right.x * y;
+      const isOppositeToCone =
+        pastLeft >= -COLLINEARITY_TOLERANCE &&
+        pastRight >= -COLLINEARITY_TOLERANCE &&
+        (left.x * x + left.y * y < 0 || right.x * x + right.y * y < 0);
+      if (isOppositeToCone) return elevationsM[index] - elevationsM[otherIndex];
+      if (pastLeft > 0) left = { x, y };
+      else if (pastRight > 0) right = { x, y };
     }
     return 0;
   }

@@ -10,11 +10,12 @@ const MAX_EDGE_PATCH_FRACTION = 0.25;
 
 /**
  * Finds hard regions among silt or weed, largest first.
- * A region that contains one of `otherDetections`, such as a gravel bar, is not reported again.
+ * One that belongs to another detection, as the gravel of a gravel bar does, is not reported again.
  */
 export function findHardPatches(
   samples: readonly Sample[],
   otherDetections: readonly Detection[],
+  peakFootprintIndices: ReadonlySet<number>,
 ): Detection[] {
   const isHard = (index: number) => !SOFT_BOTTOMS.includes(samples[index].bottom);
   const pendingIndices = new Set([...samples.keys()].filter(isHard));
@@ -30,17 +31,25 @@ export function findHardPatches(
     return region.length <= softCount && region.some((index) => measureProminence(index) > 0);
   }
 
+  function isReported(index: number): boolean {
+    return otherDetections.some(
+      ({ sampleIndex }) =>
+        sampleIndex === index ||
+        (peakFootprintIndices.has(index) && samples[sampleIndex].bottom === samples[index].bottom),
+    );
+  }
+
   const regions: number[][] = [];
   while (pendingIndices.size > 0) {
     const [seedIndex] = pendingIndices;
-    const region = growRegion(samples, seedIndex, (index) => pendingIndices.has(index));
+    const region = growRegion(samples, seedIndex, isHard);
+    if (region.every((index) => pendingIndices.has(index))) regions.push(region);
     for (const index of region) pendingIndices.delete(index);
-    regions.push(region);
   }
 
   return regions
     .filter(isPatch)
-    .filter((region) => !otherDetections.some(({ sampleIndex }) => region.includes(sampleIndex)))
+    .filter((region) => !region.some(isReported))
     .sort((first, second) => second.length - first.length)
     .map((region) => ({
       type: 'hard_substrate',

@@ -3,7 +3,7 @@ import { getDistanceM } from '../geometry/position';
 import type { Sample } from './createSamples';
 import type { BedTrend } from './fitBedTrend';
 import { listPeakCandidates, type PeakCandidate, type PeakType } from './listPeakCandidates';
-import { findCentralIndex, growRegion } from './regions';
+import { findCentralIndex, getSquaredDistanceM2, growRegion } from './regions';
 import { MIN_FEATURE_HEIGHT_M, type Detection } from './reliefFeature';
 
 /** Two peaks are separate when the bed between them falls by this fraction of the lower one. */
@@ -12,6 +12,7 @@ const SEPARATION_HEIGHT_FRACTION = 0.6;
 const TOP_HEIGHT_FRACTION = 0.15;
 const MAX_FLANK_WIDTH_M = 20;
 const MIN_FLANK_HEIGHT_M = 0.15;
+const MIN_BASIN_WIDTH_M = 25;
 const ADJACENT_SAMPLE_COUNT = 8;
 
 type IndicesByPeakType = Record<PeakType, Set<number>>;
@@ -59,7 +60,7 @@ function listFootprint(
     bases.some(
       ({ sample, minElevationM }) =>
         elevationsM[index] >= minElevationM &&
-        getDistanceM(sample, samples[index]) <= MAX_FLANK_WIDTH_M,
+        getSquaredDistanceM2(sample, samples[index]) <= MAX_FLANK_WIDTH_M * MAX_FLANK_WIDTH_M,
     ),
   );
 }
@@ -78,17 +79,34 @@ function createDetection(
   return { type: peak.type, sampleIndex, heightM: peak.heightM - getDescentM(sampleIndex) };
 }
 
-/** Finds ridges and depressions. `footprintIndices` are the samples on them, flanks included. */
+/** A basin is a depression that shapes the whole swim; its sides are drop-offs of their own. */
+function isBasin(
+  samples: readonly Sample[],
+  trend: BedTrend,
+  peak: PeakCandidate,
+  region: number[],
+) {
+  if (peak.type !== 'depression' || trend.isGoodFit) return false;
+  const lineIndices = region.filter(
+    (index) => samples[index].angleDeg === samples[peak.sampleIndex].angleDeg,
+  );
+  const widthM = getDistanceM(samples[Math.min(...lineIndices)], samples[Math.max(...lineIndices)]);
+  return widthM >= MIN_BASIN_WIDTH_M;
+}
+
+/** Finds ridges and depressions. `footprintIndices` are the samples on all but the basins. */
 export function* findPeaks(
   samples: readonly Sample[],
   trend: BedTrend,
 ): Computation<{ detections: Detection[]; footprintIndices: Set<number> }> {
   const detections: Detection[] = [];
+  const footprintIndices = new Set<number>();
   const visited: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
   const regions: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
   const footprints: IndicesByPeakType = { ridge: new Set(), depression: new Set() };
 
-  for (const candidate of listPeakCandidates(samples, trend)) {
+  const candidates = listPeakCandidates(samples, trend);
+  for (const candidate of candidates) {
     yield;
     const { type, sampleIndex } = candidate;
     if (visited[type].has(sampleIndex) || !isIndependent(samples, candidate, regions, footprints))
@@ -99,9 +117,16 @@ export function* findPeaks(
     for (const index of region) visited[type].add(index);
     if (isPartOfEarlierPeak) continue;
 
-    detections.push(createDetection(samples, candidate, region));
+    // Next to an opposite feature, a flank can pass isIndependent where the summit has not.
+    const summit = candidates.find(
+      (other) => other.reliefsM === candidate.reliefsM && region.includes(other.sampleIndex),
+    );
+    detections.push(createDetection(samples, summit ?? candidate, region));
     for (const index of region) regions[type].add(index);
-    for (const index of listFootprint(samples, candidate, region)) footprints[type].add(index);
+    const footprint = listFootprint(samples, candidate, region);
+    for (const index of footprint) footprints[type].add(index);
+    if (isBasin(samples, trend, candidate, region)) continue;
+    for (const index of footprint) footprintIndices.add(index);
   }
-  return { detections, footprintIndices: new Set([...footprints.ridge, ...footprints.depression]) };
+  return { detections, footprintIndices };
 }

@@ -1,7 +1,7 @@
 import { getDistanceM } from '../geometry/position';
 import type { Sample } from './createSamples';
 import type { BedTrend } from './fitBedTrend';
-import { findCentralIndex, getVertexCosine, growRegion } from './regions';
+import { findCentralIndex, getSquaredDistanceM2, growRegion, isBetween } from './regions';
 import { MIN_FEATURE_HEIGHT_M, NOISE_TOLERANCE_M, type Detection } from './reliefFeature';
 
 const MIN_DROP_M = 0.65;
@@ -22,20 +22,29 @@ interface Ascent {
   upperIndex: number;
   /** 0 when no sample within MAX_RUN_M is at least MIN_DROP_M shallower. */
   gradient: number;
+  /** The offset of the upper sample. */
+  runXM: number;
+  runYM: number;
+}
+
+function areOpposed(first: Ascent, second: Ascent): boolean {
+  return first.runXM * second.runXM + first.runYM * second.runYM < 0;
 }
 
 function listSteepestAscents(samples: readonly Sample[]): Ascent[] {
   const shallowestFirst = [...samples.keys()].sort((a, b) => samples[a].depthM - samples[b].depthM);
   return samples.map(({ xM, yM, depthM }, index) => {
-    let steepest = { upperIndex: index, gradient: 0 };
+    let steepest = { upperIndex: index, gradient: 0, runXM: 0, runYM: 0 };
     for (const upperIndex of shallowestFirst) {
       const upper = samples[upperIndex];
       const dropM = depthM - upper.depthM;
       if (dropM < MIN_DROP_M) break;
-      const squaredRunM2 = (upper.xM - xM) * (upper.xM - xM) + (upper.yM - yM) * (upper.yM - yM);
+      const runXM = upper.xM - xM;
+      const runYM = upper.yM - yM;
+      const squaredRunM2 = runXM * runXM + runYM * runYM;
       if (squaredRunM2 > MAX_RUN_M * MAX_RUN_M) continue;
       const gradient = dropM / Math.sqrt(squaredRunM2);
-      if (gradient > steepest.gradient) steepest = { upperIndex, gradient };
+      if (gradient > steepest.gradient) steepest = { upperIndex, gradient, runXM, runYM };
     }
     return steepest;
   });
@@ -43,17 +52,14 @@ function listSteepestAscents(samples: readonly Sample[]): Ascent[] {
 
 /** The sample nearest to the reflection of `upper` in `base`; null at the edge of the survey. */
 function findRunoutIndex(samples: readonly Sample[], upper: Sample, base: Sample): number | null {
-  const targetXM = 2 * base.xM - upper.xM;
-  const targetYM = 2 * base.yM - upper.yM;
+  const target = { xM: 2 * base.xM - upper.xM, yM: 2 * base.yM - upper.yM };
   let runoutIndex = null;
   let minSquaredDistanceM2 = MAX_RUN_M * MAX_RUN_M;
   for (let index = 0; index < samples.length; index++) {
     const sample = samples[index];
-    const deltaXM = sample.xM - targetXM;
-    const deltaYM = sample.yM - targetYM;
-    const squaredDistanceM2 = deltaXM * deltaXM + deltaYM * deltaYM;
+    const squaredDistanceM2 = getSquaredDistanceM2(sample, target);
     if (squaredDistanceM2 >= minSquaredDistanceM2 || sample === base) continue;
-    if (getVertexCosine(upper, base, sample) > MAX_RUNOUT_COSINE) continue;
+    if (!isBetween(upper, base, sample, MAX_RUNOUT_COSINE)) continue;
     runoutIndex = index;
     minSquaredDistanceM2 = squaredDistanceM2;
   }
@@ -124,7 +130,9 @@ export function findSlopeBases(
     const region = growRegion(
       samples,
       seedIndex,
-      (index) => getGradientFraction(index) >= SAME_SLOPE_GRADIENT_FRACTION,
+      (index) =>
+        getGradientFraction(index) >= SAME_SLOPE_GRADIENT_FRACTION &&
+        !areOpposed(ascents[index], ascents[seedIndex]),
     );
     const isPartOfEarlierSlope = region.some((index) => visitedIndices.has(index));
     for (const index of region) visitedIndices.add(index);

@@ -1,30 +1,43 @@
-import { getDistanceM } from '../geometry/position';
+import { getDistanceM, type Point } from '../geometry/position';
 import type { Sample } from './createSamples';
 import { NEIGHBOURHOOD_RADIUS_M } from './reliefFeature';
 
-/** A sample lies between two others when they subtend more than 127° at it. */
+/** A sample lies squarely between two others when they subtend more than 127° at it. */
 const MAX_BETWEEN_COSINE = -0.6;
 /** Up to this length a blocked edge is ignored, so that one noisy sample cannot split a region. */
-const MAX_REPLACEABLE_EDGE_M = 12;
+const MAX_SHORT_EDGE_M = 12;
 /** Favours edges along a cast line, where the samples between the ends are conclusive. */
 const SAME_LINE_COST_FACTOR = 0.5;
 
-/** The cosine of the angle at `vertex`: −1 when it lies on the segment from `start` to `end`. */
-export function getVertexCosine(start: Sample, vertex: Sample, end: Sample): number {
+export function getSquaredDistanceM2(first: Point, second: Point): number {
+  const deltaXM = first.xM - second.xM;
+  const deltaYM = first.yM - second.yM;
+  return deltaXM * deltaXM + deltaYM * deltaYM;
+}
+
+/** True when the cosine of the angle at `vertex` is below `maxCosine`, which must not be positive. */
+export function isBetween(start: Point, vertex: Point, end: Point, maxCosine: number): boolean {
   const dotProduct =
     (start.xM - vertex.xM) * (end.xM - vertex.xM) + (start.yM - vertex.yM) * (end.yM - vertex.yM);
-  return dotProduct / (getDistanceM(start, vertex) * getDistanceM(end, vertex));
+  return (
+    dotProduct < 0 &&
+    dotProduct < maxCosine * getDistanceM(start, vertex) * getDistanceM(end, vertex)
+  );
+}
+
+function isShortEdge(start: Sample, end: Sample): boolean {
+  return getSquaredDistanceM2(start, end) <= MAX_SHORT_EDGE_M * MAX_SHORT_EDGE_M;
 }
 
 function areConnected(start: Sample, end: Sample, nonMembers: readonly Sample[]): boolean {
-  const distanceM = getDistanceM(start, end);
-  if (distanceM > NEIGHBOURHOOD_RADIUS_M) return false;
-  return !nonMembers.some(
-    (sample) =>
-      Math.abs(sample.xM - start.xM) < distanceM &&
-      Math.abs(sample.yM - start.yM) < distanceM &&
-      getVertexCosine(start, sample, end) < MAX_BETWEEN_COSINE,
-  );
+  if (getDistanceM(start, end) > NEIGHBOURHOOD_RADIUS_M) return false;
+  const isShort = isShortEdge(start, end);
+  return !nonMembers.some((sample) => {
+    if (!isBetween(start, sample, end, 0)) return false;
+    // An oblique bar passes close to the non-members on the cast lines that it connects.
+    const isOnEndLine = sample.angleDeg === start.angleDeg || sample.angleDeg === end.angleDeg;
+    return isShort || isOnEndLine ? isBetween(start, sample, end, MAX_BETWEEN_COSINE) : true;
+  });
 }
 
 /**
@@ -50,14 +63,10 @@ export function growRegion(
     const parent = samples[index];
     for (const edge of pendingEdges) {
       const sample = samples[edge.index];
-      const deltaXM = sample.xM - parent.xM;
-      const deltaYM = sample.yM - parent.yM;
-      const squaredLengthM2 = deltaXM * deltaXM + deltaYM * deltaYM;
-      const cost =
-        squaredLengthM2 * (sample.angleDeg === parent.angleDeg ? SAME_LINE_COST_FACTOR : 1);
+      const costFactor = sample.angleDeg === parent.angleDeg ? SAME_LINE_COST_FACTOR : 1;
+      const cost = costFactor * getSquaredDistanceM2(parent, sample);
       if (cost >= edge.cost) continue;
-      const isReplaceable = squaredLengthM2 <= MAX_REPLACEABLE_EDGE_M ** 2;
-      if (isReplaceable && !areConnected(parent, sample, nonMembers)) continue;
+      if (isShortEdge(parent, sample) && !areConnected(parent, sample, nonMembers)) continue;
       edge.cost = cost;
       edge.parent = parent;
     }

@@ -60,3 +60,11 @@ export function splitByBottom(section: readonly ProfilePoint[]): ProfilePoint[][
   }
   return runs;
 }
+
+/** The ranges of wraps before, between and after the sections. A range may have zero length. */
+export function listProfileGaps({ sections, wrapsRange }: Profile): Range[] {
+  return Array.from({ length: sections.length + 1 }, (_, index) => ({
+    min: sections[index - 1]?.at(-1)?.wraps ?? wrapsRange.min,
+    max: sections[index]?.[0].wraps ?? wrapsRange.max,
+  }));
+}

@@ -4,7 +4,7 @@ import { getDistanceStepScale, type SwimMeasurement } from '../readings/stepScal
 import { LENGTH_DISPLAY_UNITS, type LengthUnit } from '../units/units';
 
 /** Room for the depth axis, a pin with its label above the water, and the distance axis. */
-const PLOT_MARGINS = { left: 48, right: 16, top: 64, bottom: 22 };
+const PLOT_MARGINS = { left: 56, right: 16, top: 64, bottom: 22 };
 /** Room for a depth label below the deepest reading. */
 const GROUND_HEIGHT = 30;
 const MIN_PLOT_HEIGHT = 60;

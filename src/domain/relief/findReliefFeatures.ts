@@ -28,9 +28,10 @@ export function* computeReliefFeatures(
   const trend = fitBedTrend(samples);
   yield;
   const { detections: peaks, footprintIndices } = yield* findPeaks(samples, trend);
-  const slopeBases = findSlopeBases(samples, trend, footprintIndices);
+  const peakIndices = peaks.map(({ sampleIndex }) => sampleIndex);
+  const slopeBases = findSlopeBases(samples, trend, new Set([...peakIndices, ...footprintIndices]));
   yield;
-  const hardPatches = findHardPatches(samples, [...peaks, ...slopeBases]);
+  const hardPatches = findHardPatches(samples, [...peaks, ...slopeBases], footprintIndices);
 
   return [...peaks, ...slopeBases, ...hardPatches]
     .sort((first, second) => getStrengthM(second) - getStrengthM(first))

@@ -1,12 +1,22 @@
 import { G, Text as SvgText } from 'react-native-svg';
 
 import { FONTS, SPACING, TYPOGRAPHY } from '../../constants/theme';
+import { listProfileGaps, type Profile } from '../../domain/profile/computeProfile';
 import type { ProfileScale } from '../../domain/profile/createProfileScale';
 import type { Swim } from '../../domain/venues/swim';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../hooks/useTheme';
 
-export function ProfileAxes({ scale, swim }: { scale: ProfileScale; swim: Swim }) {
+const MIN_CAPTIONED_GAP_WIDTH = 80;
+
+interface ProfileCaptionsProps {
+  profile: Profile;
+  scale: ProfileScale;
+  swim: Swim;
+}
+
+/** The labels of both axes, and of each stretch that has no reading in range. */
+export function ProfileCaptions({ profile, scale, swim }: ProfileCaptionsProps) {
   const { colors } = useTheme();
   const lengthUnit = useSetting('lengthUnit');
   const depthAxisX = scale.plot.left - SPACING.sm;
@@ -29,6 +39,18 @@ export function ProfileAxes({ scale, swim }: { scale: ProfileScale; swim: Swim }
         .map(({ value, offset }) => (
           <SvgText key={value} x={offset} y={distanceAxisY} textAnchor="middle">
             {String(value)}
+          </SvgText>
+        ))}
+      {listProfileGaps(profile)
+        .filter(({ min, max }) => scale.getX(max) - scale.getX(min) >= MIN_CAPTIONED_GAP_WIDTH)
+        .map(({ min, max }) => (
+          <SvgText
+            key={min}
+            x={scale.getX((min + max) / 2)}
+            y={(scale.plot.top + scale.plot.bottom) / 2}
+            textAnchor="middle"
+          >
+            Not plumbed
           </SvgText>
         ))}
     </G>
