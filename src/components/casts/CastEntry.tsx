@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
@@ -8,13 +8,13 @@ import type { Swim } from '../../domain/venues/swim';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useSetting } from '../../hooks/useSetting';
 import { countReadings, findLastReading } from '../../services/database/readingRepository';
-import { SwimPreview } from '../readings/SwimPreview';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { layoutStyles, Row } from '../ui/layout';
 import { StackScreen } from '../ui/Screen';
 import { CastOptionsSheet } from './CastOptionsSheet';
 import { CastPanel } from './CastPanel';
+import { CastPreview } from './CastPreview';
 import { LastReadingLine } from './LastReadingLine';
 import { useCastEntry } from './useCastEntry';
 
@@ -23,8 +23,6 @@ export function CastEntry({ swim }: { swim: Swim }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const { draft, redoCount, updateDraft, saveDraft, undoLastReading, redoReading } =
     useCastEntry(swim);
-  // The controls render first; the map follows at a lower priority.
-  const previewedDraft = useDeferredValue(draft);
   const readingCount = useDiaryQuery(countReadings, swim.id);
   const lastReading = useDiaryQuery(findLastReading, swim.id);
   const isLeftHanded = useSetting('isLeftHanded');
@@ -43,7 +41,7 @@ export function CastEntry({ swim }: { swim: Swim }) {
       }
     >
       <View style={layoutStyles.fill}>
-        <SwimPreview swim={swim} angleDeg={previewedDraft.angleDeg} wraps={previewedDraft.wraps} />
+        <CastPreview swim={swim} angleDeg={draft.angleDeg} wraps={draft.wraps} />
         {redoCount > 0 && (
           <Button
             label={redoCount === 1 ? 'Redo' : `Redo (${redoCount})`}

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, SIZES, SPACING } from '../../constants/theme';
 import type { Reading } from '../../domain/readings/reading';
 import type { Swim } from '../../domain/venues/swim';
+import { openNewHotspotForm } from '../../hooks/openNewHotspotForm';
 import { useSetting } from '../../hooks/useSetting';
 import { describeReading } from '../readings/describeReading';
-import { openHotspotFormAtReading } from '../readings/openHotspotFormAtReading';
 import { IconTile } from '../ui/IconTile';
 import { layoutStyles } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -33,11 +33,12 @@ export function LastReadingLine({ reading, swim }: { reading: Reading | null; sw
     );
   }
 
+  const { angleDeg, wraps } = reading;
   const text = `Last: ${describeReading(reading, swim, lengthUnit)}`;
   return (
     <Touchable
       aria-label={`${text}. Mark as hotspot`}
-      onPress={() => openHotspotFormAtReading(reading)}
+      onPress={() => openNewHotspotForm(swim.id, { angleDeg, wraps })}
       style={[styles.line, isLeftHanded && styles.mirrored]}
     >
       <Text

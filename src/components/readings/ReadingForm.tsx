@@ -1,7 +1,5 @@
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import {
   readingSchema,
   SINK_DURATION_RANGE_SECONDS,
@@ -9,37 +7,29 @@ import {
 } from '../../domain/readings/reading';
 import { CAST_ANGLE_STEP_DEG, CAST_DISTANCE_STEP_WRAPS } from '../../domain/readings/stepScales';
 import { formatDayAndTime } from '../../domain/time/formatTime';
-import { formatLength } from '../../domain/units/formatLength';
 import { createPlainNotation } from '../../domain/units/numberNotation';
 import type { Swim } from '../../domain/venues/swim';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useServices } from '../../hooks/useServices';
-import { useSetting } from '../../hooks/useSetting';
 import { useStores } from '../../hooks/useStores';
 import { saveRow } from '../../services/database/rows';
 import { DeleteRowButton } from '../form/DeleteRowButton';
 import { NumberField } from '../form/NumberField';
 import { TextField } from '../form/TextField';
-import { Button } from '../ui/Button';
-import { Card } from '../ui/Card';
 import { Field } from '../ui/Field';
 import { FormScreen } from '../ui/FormScreen';
-import { Column, layoutStyles, Row } from '../ui/layout';
-import { Text } from '../ui/Text';
+import { Column } from '../ui/layout';
 import { BottomPicker } from './BottomPicker';
 import { DepthStepper } from './DepthStepper';
 import { DirectionStepper } from './DirectionStepper';
 import { DistanceStepper } from './DistanceStepper';
-import { openHotspotFormAtReading } from './openHotspotFormAtReading';
-import { SwimPreview } from './SwimPreview';
+import { ReadingPositionCard } from './ReadingPositionCard';
 
-const PREVIEW_HEIGHT = 140;
 const SECONDS_NOTATION = createPlainNotation('s');
 
 export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim }) {
   const { clock } = useServices();
   const { writeDiary } = useStores();
-  const lengthUnit = useSetting('lengthUnit');
   const form = useDiaryForm({
     schema: readingSchema,
     initialValues: reading,
@@ -61,27 +51,10 @@ export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim })
         <DeleteRowButton form={form} tableName="readings" id={reading.id} noun="reading" />
       }
     >
-      <Card hasPadding={false}>
-        <View style={styles.preview}>
-          <SwimPreview swim={swim} angleDeg={angleDeg.value} wraps={wraps.value} />
-        </View>
-        <Row style={styles.previewCaption}>
-          <View accessible style={layoutStyles.fill}>
-            <Text variant="stat">{formatLength(wraps.value * swim.wrapLengthM, lengthUnit)}</Text>
-            <Text variant="secondary" color="textMuted">
-              from the swim
-            </Text>
-          </View>
-          <Button
-            label="Mark as hotspot"
-            icon="map-marker-plus"
-            variant="secondary"
-            isCompact
-            onPress={() => openHotspotFormAtReading(form.getValues())}
-            style={layoutStyles.shrink}
-          />
-        </Row>
-      </Card>
+      <ReadingPositionCard
+        swim={swim}
+        position={{ angleDeg: angleDeg.value, wraps: wraps.value }}
+      />
       <Column>
         <DirectionStepper
           value={angleDeg.value}
@@ -123,8 +96,3 @@ export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim })
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  preview: { height: PREVIEW_HEIGHT },
-  previewCaption: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingBottom: SPACING.md },
-});

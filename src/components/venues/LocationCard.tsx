@@ -61,30 +61,36 @@ export function LocationCard({
       onPress={onPress}
     >
       <ReliefThumbnail swimId={thumbnailSwimId} height={THUMBNAIL_HEIGHT} />
-      <Row style={styles.caption}>
-        <View style={layoutStyles.fill}>
-          <Text variant="heading" numberOfLines={2}>
+      <View style={styles.caption}>
+        <Row style={styles.titleRow}>
+          <Text variant="heading" numberOfLines={2} style={layoutStyles.fill}>
             {name}
           </Text>
-          <Text variant="secondary" color="textMuted">
-            {`${countText} · `}
-            {hasActiveSession ? (
-              <Text variant="secondaryStrong" color="primary">
-                {sessionText}
-              </Text>
-            ) : (
-              sessionText
-            )}
-          </Text>
-        </View>
-        {weightText !== null && (
-          <Badge icon="trophy-outline" label={weightText} color="highlight" />
-        )}
-      </Row>
+          {weightText !== null && (
+            <Badge icon="trophy-outline" label={weightText} color="highlight" />
+          )}
+        </Row>
+        <Text variant="secondary" color="textMuted">
+          {`${countText} · `}
+          {hasActiveSession ? (
+            <Text variant="secondaryStrong" color="primary">
+              {sessionText}
+            </Text>
+          ) : (
+            sessionText
+          )}
+        </Text>
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { paddingLeft: SPACING.lg, paddingRight: SPACING.md, paddingVertical: SPACING.md },
+  caption: {
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.md,
+  },
+  titleRow: { minHeight: SPACING.xxl },
 });

@@ -33,7 +33,7 @@ export function SwimFields({
         control={control}
         name="landmark"
         label="Landmark"
-        placeholder="Far bank oak"
+        placeholder="e.g. far bank oak"
         hint="Directions are measured left and right of it."
       />
       <WrapLengthField

@@ -1,4 +1,4 @@
-import { formatWraps } from '../../domain/geometry/formatPosition';
+import { formatWraps, formatWrapsMagnitude } from '../../domain/geometry/formatPosition';
 import { formatLength } from '../../domain/units/formatLength';
 import { formatQuantity } from '../../domain/units/formatQuantity';
 import { LENGTH_DISPLAY_UNITS } from '../../domain/units/units';
@@ -37,13 +37,13 @@ export function WrapLengthSheet({
 
   const keepWrapsAction: SheetAction = {
     label: 'The old length was wrong',
-    description: `Wraps stay and the points move: ${oldWraps} is ${newDistance}, not ${oldDistance}.`,
+    description: `Wraps stay, points move.\n${oldWraps} is ${newDistance}, not ${oldDistance}.`,
     icon: 'tape-measure',
     onPress: onKeepWraps,
   };
   const keepDistancesAction: SheetAction = {
     label: 'These are new sticks',
-    description: `Distances stay and wraps are recounted: ${oldDistance} is ${newWraps}, not ${oldWraps}.`,
+    description: `Distances stay, wraps change.\n${oldDistance} is ${newWraps}, not ${formatWrapsMagnitude(furthestWraps)}.`,
     icon: 'swap-horizontal',
     onPress: onKeepDistances,
   };

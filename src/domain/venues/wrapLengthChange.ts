@@ -51,8 +51,10 @@ export function getConversionError(
   change: WrapLengthChange,
 ): string | null {
   const { readings, hotspots } = convertPositions(positions, change);
+  // Descending, so that the message names the largest excess.
+  const readingWraps = readings.map(({ wraps }) => wraps).sort((first, second) => second - first);
   const wrapCounts = [
-    ...readings.map(({ wraps }) => ({ subject: 'A reading', wraps, range: WRAPS_RANGE })),
+    ...readingWraps.map((wraps) => ({ subject: 'A reading', wraps, range: WRAPS_RANGE })),
     ...hotspots.flatMap(({ label, wraps, rodClipWraps, spodClipWraps }) => [
       { subject: `“${label}”`, wraps, range: WRAPS_RANGE },
       { subject: `The rod clip for “${label}”`, wraps: rodClipWraps, range: CLIP_WRAPS_RANGE },
