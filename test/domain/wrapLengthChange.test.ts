@@ -21,10 +21,10 @@ describe('getConversionError', () => {
     expect(getConversionError({ readings: [{ wraps: 45 }], hotspots: [] }, change)).toBeNull();
   });
 
-  it('reports a reading over the maximum', () => {
-    expect(getConversionError({ readings: [{ wraps: 55 }], hotspots: [] }, SHORTER)).toBe(
-      'A reading would be at 66 wraps, over the maximum of 60.',
-    );
+  it('reports the furthest reading over the maximum', () => {
+    expect(
+      getConversionError({ readings: [{ wraps: 51 }, { wraps: 55 }], hotspots: [] }, SHORTER),
+    ).toBe('A reading would be at 66 wraps, over the maximum of 60.');
   });
 
   it('reports a hotspot under the minimum', () => {
