@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
@@ -7,10 +6,10 @@ import { formatCount } from '../../domain/text/formatCount';
 import { formatDate } from '../../domain/time/formatTime';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useSetting } from '../../hooks/useSetting';
-import { useTheme } from '../../hooks/useTheme';
 import { countSessionsAfter } from '../../services/database/diaryRepository';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { HeroGradient } from '../ui/HeroGradient';
 import { Icon } from '../ui/Icon';
 import { Column, layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -23,7 +22,6 @@ function describeNewerSessions(sessionCount: number, hasExported: boolean): stri
 }
 
 export function BackupCard() {
-  const { colors } = useTheme();
   const lastExportAt = useSetting('lastExportAt');
   const newerSessionCount = useDiaryQuery(countSessionsAfter, lastExportAt);
   const hasExported = lastExportAt !== null;
@@ -31,12 +29,7 @@ export function BackupCard() {
   const statusColor = isUpToDate ? 'primary' : 'highlight';
   return (
     <Card>
-      <LinearGradient
-        colors={[colors.primaryTint, colors.surface]}
-        start={[0, 0]}
-        end={[0.8, 0.8]}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <Column gap="xs">
         <Text variant="label" color="textMuted">
           Last backup
