@@ -1,21 +1,14 @@
-import { Stack, type ErrorBoundaryProps } from 'expo-router';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ConfirmationHost } from '../components/shell/ConfirmationHost';
-import { ErrorScreen } from '../components/shell/ErrorScreen';
+import { ScreenErrorBoundary } from '../components/shell/ScreenErrorBoundary';
 import { ToastHost } from '../components/shell/ToastHost';
 import { OverlayHost } from '../components/ui/OverlayHost';
 import { useTheme } from '../hooks/useTheme';
 
-export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
-  return (
-    <ErrorScreen
-      title="Something went wrong"
-      hint="Everything you saved is still in your diary."
-      onRetry={retry}
-    />
-  );
-}
+export const ErrorBoundary = ScreenErrorBoundary;
+export const unstable_settings = { screenErrorBoundary: ScreenErrorBoundary };
 
 function renderScreenLayout({ children }: { children: ReactNode }) {
   return (
