@@ -6,16 +6,25 @@ import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface CatchPhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
   photoPath: string;
   /** The accessibility label. */
   label: string;
+  /** For a photo large enough to caption its placeholder. */
+  hasMissingCaption?: boolean;
   style: StyleProp<ViewStyle>;
 }
 
 /** Shows a placeholder when the file is missing or unreadable. */
-export function CatchPhoto({ photoPath, label, style, ...imageProps }: CatchPhotoProps) {
+export function CatchPhoto({
+  photoPath,
+  label,
+  hasMissingCaption,
+  style,
+  ...imageProps
+}: CatchPhotoProps) {
   const { colors } = useTheme();
   const { fileStore } = useServices();
   const { photoStore } = useStores();
@@ -29,7 +38,14 @@ export function CatchPhoto({ photoPath, label, style, ...imageProps }: CatchPhot
       style={[styles.frame, { backgroundColor: colors.surfaceRaised }, style]}
     >
       {isMissing ? (
-        <Icon name="image-off-outline" color="textMuted" />
+        <>
+          <Icon name="image-off-outline" color="textMuted" />
+          {hasMissingCaption && (
+            <Text variant="secondary" color="textMuted">
+              Photo missing
+            </Text>
+          )}
+        </>
       ) : (
         <Image
           {...imageProps}

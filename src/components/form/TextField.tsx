@@ -12,7 +12,7 @@ const MAX_SUGGESTION_COUNT = 16;
 export interface TextFieldProps<Values extends FieldValues>
   extends
     BoundFieldProps<Values, string | null>,
-    Pick<TextInputProps, 'placeholder' | 'multiline' | 'autoFocus' | 'autoCapitalize'> {
+    Pick<TextInputProps, 'placeholder' | 'multiline' | 'isTall' | 'autoFocus' | 'autoCapitalize'> {
   /** Distinct values offered as chips below the input. */
   suggestions?: readonly string[];
   /** Called when the angler, rather than the code, has changed the value. */

@@ -1,12 +1,13 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { MAP_COLORS } from '../../constants/theme';
-import { convertToPoint, type PolarPosition } from '../../domain/geometry/position';
+import { MAP_COLORS, SPACING } from '../../constants/theme';
+import { convertToPoint, getDistanceM, type PolarPosition } from '../../domain/geometry/position';
 import type { HotspotType } from '../../domain/hotspots/hotspot';
 import { layOutAnnotations } from '../../domain/map/layOutAnnotations';
 import { fitViewport, projectPoint, type Projection, type Size } from '../../domain/map/viewport';
 import { computeContourMap } from '../../domain/relief/computeContourMap';
+import { MIN_READINGS_FOR_RELIEF } from '../../domain/relief/grid';
 import { useRelief } from '../../hooks/useRelief';
 import { HotspotPin } from './HotspotPin';
 import { MapDot } from './MapDot';
@@ -18,13 +19,17 @@ import { TopViewDrawing } from './TopViewDrawing';
 import { useMapGeometry } from './useMapGeometry';
 
 const FLOAT_RADIUS = 9;
+const MIN_LABELLED_HEIGHT = 230;
 /** The frame follows the target in these increments, so that most steps redraw only the target. */
 const FRAME_ANGLE_INCREMENT_DEG = 15;
 const FRAME_WRAPS_INCREMENT = 5;
+/** A pin moves in steps of about a metre, which only a close-up shows. */
+const CLOSE_UP_RADIUS_M = 16;
+const RECENTRE_FRACTION = 0.75;
 
 interface TopViewPreviewProps extends MapContent {
   target: PolarPosition;
-  /** Draws the target as a pin instead of a marker float. */
+  /** Draws the target as a pin in close-up, instead of a marker float. */
   targetHotspotType?: HotspotType;
 }
 
@@ -59,14 +64,37 @@ function SizedTopViewPreview({
   const geometry = useMapGeometry({ swim, readings, hotspots }, framedPosition);
   const { sector, rings, framePoints } = geometry;
   const contourMap = useRelief(readings, swim.wrapLengthM, computeContourMap);
-  const viewport = useMemo(() => fitViewport(framePoints, size), [framePoints, size]);
+  const targetPosition = convertToPoint(target, swim.wrapLengthM);
+  const [closeUpCentre, setCloseUpCentre] = useState(targetPosition);
+  const hasLabels = size.height >= MIN_LABELLED_HEIGHT;
+  const isCloseUp = targetHotspotType !== undefined && readings.length >= MIN_READINGS_FOR_RELIEF;
+  if (
+    isCloseUp &&
+    getDistanceM(targetPosition, closeUpCentre) > CLOSE_UP_RADIUS_M * RECENTRE_FRACTION
+  ) {
+    setCloseUpCentre(targetPosition);
+  }
+  const viewport = useMemo(() => {
+    const closeUpCorners = [-CLOSE_UP_RADIUS_M, CLOSE_UP_RADIUS_M].map((offsetM) => ({
+      xM: closeUpCentre.xM + offsetM,
+      yM: closeUpCentre.yM + offsetM,
+    }));
+    return fitViewport(
+      isCloseUp ? closeUpCorners : framePoints,
+      size,
+      hasLabels ? undefined : SPACING.sm,
+    );
+  }, [hasLabels, isCloseUp, closeUpCentre, framePoints, size]);
   const annotations = useMemo(() => {
     const projection: Projection = (point) => projectPoint(point, viewport);
     const layout = layOutAnnotations({ swim, hotspots, sector, rings, size, projection });
     // Hotspot names would hide too much of this small map.
-    return { ...layout, labels: layout.labels.filter(({ kind }) => kind !== 'hotspot') };
-  }, [swim, hotspots, sector, rings, size, viewport]);
-  const targetPoint = projectPoint(convertToPoint(target, swim.wrapLengthM), viewport);
+    return {
+      ...layout,
+      labels: layout.labels.filter(({ kind }) => hasLabels && kind !== 'hotspot'),
+    };
+  }, [swim, hotspots, sector, rings, size, viewport, hasLabels]);
+  const targetPoint = projectPoint(targetPosition, viewport);
 
   return (
     <View

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { SIZES, SPACING, TYPOGRAPHY } from '../../constants/theme';
 import { applySteps, type StepResult } from '../../domain/numbers/applySteps';
 import { clampToRange, type Range } from '../../domain/numbers/range';
 import { playStepHaptic } from '../../services/haptics';
@@ -13,8 +13,8 @@ import { Text } from './Text';
 
 const SCRUB_ACTIVATION_DISTANCE = 8;
 const SCRUB_DISTANCE_PER_STEP = 12;
-/** A drag of this length crosses the whole range. */
-const SCRUB_FULL_RANGE_DISTANCE = 240;
+/** A drag of this length, which fits on a 360 dp screen, crosses the whole range. */
+const SCRUB_FULL_RANGE_DISTANCE = 170;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 export interface StepperProps {
@@ -28,7 +28,7 @@ export interface StepperProps {
   displayFactor?: number;
   /** The large figure: "18". */
   valueText: string;
-  /** The small text after it: "wraps · 64.8 m". */
+  /** The small text after it, one line per part: "wraps · 64.8 m". */
   unitText: string;
   /** Replaces the label with a red hint. */
   hint?: string | null;
@@ -112,9 +112,13 @@ export function Stepper({
             <Text variant="value" color={shownHint ? 'danger' : 'text'} maxFontSizeMultiplier={1.2}>
               {valueText}
             </Text>
-            <Text variant="secondary" color="textMuted" style={layoutStyles.shrink}>
-              {unitText}
-            </Text>
+            <View style={styles.unitParts}>
+              {unitText.split(' · ').map((part) => (
+                <Text key={part} variant="secondary" color="textMuted" style={styles.unitPart}>
+                  {part}
+                </Text>
+              ))}
+            </View>
           </View>
         </View>
       </GestureDetector>
@@ -138,5 +142,8 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   readout: { flex: 1, minHeight: SIZES.largeTouchTarget, justifyContent: 'center' },
   mirroredReadout: { alignItems: 'flex-end' },
-  valueLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline', gap: SPACING.xs },
+  valueLine: { maxWidth: '100%', flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.xs },
+  unitParts: { flexShrink: 1, paddingBottom: SPACING.xs },
+  // Two parts fit in the height of the figure, so the buttons never move.
+  unitPart: { lineHeight: TYPOGRAPHY.caption.lineHeight },
 });

@@ -22,6 +22,8 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style' | 'on
   hasError?: boolean;
   /** For the main figure of a form. */
   isLarge?: boolean;
+  /** For a multiline text that is the main content of a form. */
+  isTall?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +32,7 @@ export function TextInput({
   suffix,
   hasError,
   isLarge,
+  isTall,
   style,
   onBlur,
   ...props
@@ -63,6 +66,7 @@ export function TextInput({
           styles.input,
           isLarge && styles.large,
           props.multiline && styles.multiline,
+          isTall && styles.tall,
           { color: colors.text },
         ]}
       />
@@ -90,5 +94,6 @@ const styles = StyleSheet.create({
     fontFamily: FONTS.bold,
     fontSize: TYPOGRAPHY.value.fontSize,
   },
+  tall: { minHeight: 4 * SIZES.touchTarget },
   multiline: { minHeight: 2 * SIZES.touchTarget, textAlignVertical: 'top' },
 });

@@ -21,15 +21,19 @@ export interface Viewport extends ScreenPoint {
 export type Projection = (point: Point, depthM?: number) => ScreenPoint;
 
 /** Room for the landmark, the ring labels and the swim's name. */
-const FRAME_PADDING = { horizontal: 24, vertical: 26 };
+const LABELLED_FRAME_PADDING = 26;
 const MIN_FRAME_LENGTH = 40;
 
 /** The largest viewport that shows all `points`, centred in `size`. */
-export function fitViewport(points: readonly Point[], size: Size): Viewport {
+export function fitViewport(
+  points: readonly Point[],
+  size: Size,
+  padding = LABELLED_FRAME_PADDING,
+): Viewport {
   const xRange = getRange(points.map(({ xM }) => xM));
   const yRange = getRange(points.map(({ yM }) => yM));
-  const width = Math.max(MIN_FRAME_LENGTH, size.width - 2 * FRAME_PADDING.horizontal);
-  const height = Math.max(MIN_FRAME_LENGTH, size.height - 2 * FRAME_PADDING.vertical);
+  const width = Math.max(MIN_FRAME_LENGTH, size.width - 2 * padding);
+  const height = Math.max(MIN_FRAME_LENGTH, size.height - 2 * padding);
   const scale = Math.min(width / (xRange.max - xRange.min), height / (yRange.max - yRange.min));
   return {
     scale,
