@@ -1,16 +1,15 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Timeline } from '../../domain/entries/timeline';
 import { createTallyDraft } from '../../domain/feeder/tally';
+import { listRodNumbersInUse } from '../../domain/rods/getRodState';
 import type { Session } from '../../domain/session/session';
 import { useLogEntries } from '../../hooks/useLogEntries';
 import { useSetting } from '../../hooks/useSetting';
-import { RodPickerSheet } from '../rods/RodPickerSheet';
-import { Chip } from '../ui/Chip';
-import { Column, layoutStyles, Row } from '../ui/layout';
+import { Column, Row } from '../ui/layout';
 import { CastClock } from './CastClock';
 import { CastIntervalChip } from './CastIntervalChip';
+import { SelectedRodChip } from './SelectedRodChip';
 import { TallyPad } from './TallyPad';
 import { UndoChip } from './UndoChip';
 import { useSelectedRod } from './useSelectedRod';
@@ -20,19 +19,17 @@ export function FeederPad({ session, timeline }: { session: Session; timeline: T
   const logEntries = useLogEntries();
   const directionStyle = useSetting('isLeftHanded') && styles.mirrored;
   const { rod, castCount, selectRod } = useSelectedRod(timeline);
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { rodNo, hotspotId } = rod;
 
   return (
     <Column gap="xs">
       <Row style={directionStyle}>
         <UndoChip timeline={timeline} />
-        <Chip
-          aria-label={`Fishing with rod ${rodNo}`}
-          label={`Rod ${rodNo}`}
-          trailingIcon="chevron-down"
-          onPress={() => setIsPickerOpen(true)}
-          style={layoutStyles.fill}
+        <SelectedRodChip
+          session={session}
+          rod={rod}
+          rodNumbers={listRodNumbersInUse(timeline)}
+          onSelectRod={selectRod}
         />
         <CastIntervalChip />
       </Row>
@@ -48,15 +45,6 @@ export function FeederPad({ session, timeline }: { session: Session; timeline: T
           onCast={() => logEntries(session, [{ kind: 'rod', type: 'cast', rodNo, hotspotId }])}
         />
       </Row>
-      {isPickerOpen && (
-        <RodPickerSheet
-          title="Fishing with"
-          session={session}
-          value={rodNo}
-          onChange={selectRod}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
     </Column>
   );
 }

@@ -6,6 +6,7 @@ import { SPECIES_BY_DISCIPLINE, SPECIES_LABELS } from '../../data/species';
 import type { Species } from '../../domain/catches/catch';
 import type { Timeline } from '../../domain/entries/timeline';
 import { countCatches, listPadSpecies } from '../../domain/feeder/tally';
+import { getShortSpeciesLabel } from '../catches/getShortSpeciesLabel';
 import { layoutStyles } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
 import { TallyButton } from './TallyButton';
@@ -27,7 +28,7 @@ export function TallyPad({ timeline, onTally }: TallyPadProps) {
       <TallyButton
         key={species}
         aria-label={`Tally ${SPECIES_LABELS[species]}: ${count}`}
-        label={SPECIES_LABELS[species].replace(' carp', '')}
+        label={getShortSpeciesLabel(species)}
         count={count}
         onPress={() => {
           setIsSheetOpen(false);

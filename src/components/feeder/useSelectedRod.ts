@@ -9,9 +9,12 @@ export function useSelectedRod(timeline: Timeline) {
   const [override, setOverride] = useState<{ rodNo: number; latestCastId?: string } | null>(null);
   const casts = listCasts(timeline);
   const latestCast = casts.at(-1);
-  const defaultRodNo = latestCast?.rodNo ?? listRodNumbersInUse(timeline).at(0) ?? 1;
-  const rodNo =
-    override && override.latestCastId === latestCast?.id ? override.rodNo : defaultRodNo;
+  const rodNumbers = listRodNumbersInUse(timeline);
+  const isOverridden =
+    override !== null &&
+    override.latestCastId === latestCast?.id &&
+    rodNumbers.includes(override.rodNo);
+  const rodNo = isOverridden ? override.rodNo : (latestCast?.rodNo ?? rodNumbers.at(0) ?? 1);
 
   return {
     rod: getRodState(timeline, rodNo),

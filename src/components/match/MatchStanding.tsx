@@ -12,7 +12,7 @@ import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { describeImprovement, describeScoring } from './describeMatchScore';
+import { describeImprovement, describeScore } from './describeMatchScore';
 import { MatchCountdown } from './MatchCountdown';
 
 interface MatchStandingProps {
@@ -26,12 +26,8 @@ export function MatchStanding({ session, match, timeline }: MatchStandingProps) 
   const weightUnit = useSetting('weightUnit');
   const score = getMatchScore(match, session, timeline);
   const { bestFishCount } = match;
-  const isAwaitingWeighIn =
-    bestFishCount === null && session.keepnetWeightKg === null && score.scoreKg === 0;
-  const scoreText = isAwaitingWeighIn
-    ? `${score.fishCount} fish`
-    : formatWeight(score.scoreKg, weightUnit);
-  const scoreLabel = isAwaitingWeighIn ? 'To weigh in' : describeScoring(match);
+  const hasWeighIn = session.keepnetWeightKg !== null;
+  const { label, value } = describeScore(score, match, hasWeighIn, weightUnit);
 
   return (
     <Column style={styles.container}>
@@ -42,17 +38,12 @@ export function MatchStanding({ session, match, timeline }: MatchStandingProps) 
           bestFishCount === null ? null : describeImprovement(score, bestFishCount, weightUnit)
         }
       >
-        <View
-          accessible
-          role="group"
-          aria-label={`${scoreLabel}: ${scoreText}`}
-          style={styles.score}
-        >
+        <View accessible role="group" aria-label={`${label}: ${value}`} style={styles.score}>
           <Text variant="stat" color="highlight">
-            {scoreText}
+            {value}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {scoreLabel}
+            {label}
           </Text>
         </View>
         <IconButton

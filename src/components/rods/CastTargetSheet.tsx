@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
-
 import type { Hotspot } from '../../domain/hotspots/hotspot';
 import type { Session } from '../../domain/session/session';
+import { openNewHotspotForm } from '../../hooks/openNewHotspotForm';
 import { useRodActions } from '../../hooks/useRodActions';
 import { HOTSPOT_ICONS } from '../hotspots/hotspotIcons';
 import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
@@ -45,7 +44,7 @@ export function CastTargetSheet({ session, rodNo, hotspots, onClose }: CastTarge
         {
           label: 'Mark a new hotspot',
           icon: 'map-marker-plus-outline',
-          onPress: () => router.navigate({ pathname: '/hotspots/new', params: { swimId } }),
+          onPress: () => openNewHotspotForm(swimId),
         },
       ]}
     />

@@ -48,7 +48,6 @@ export function PutRodHereButton({ hotspot, style }: PutRodHereButtonProps) {
       <Button label="Put a rod here" onPress={handlePress} style={style} />
       {isPickerOpen && activeSession && (
         <RodPickerSheet
-          title="Which rod?"
           session={activeSession}
           onChange={(rodNo) => castRod(activeSession, rodNo)}
           onClose={() => setIsPickerOpen(false)}

@@ -6,7 +6,7 @@ import type { RodState } from '../../domain/rods/getRodState';
 import type { RodEventType } from '../../domain/rods/rodEvent';
 import type { Session } from '../../domain/session/session';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatHoursMinutes } from '../../domain/time/formatDuration';
+import { formatDuration, formatHoursMinutes } from '../../domain/time/formatDuration';
 import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -58,7 +58,7 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
           <TimeInWater
             session={session}
             rod={rod}
-            formatTime={formatHoursMinutes}
+            formatTime={isWide ? formatDuration : formatHoursMinutes}
             variant="secondary"
             color="textMuted"
           />

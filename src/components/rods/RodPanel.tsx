@@ -13,11 +13,10 @@ import type { Session } from '../../domain/session/session';
 import { useRodActions } from '../../hooks/useRodActions';
 import { Column, Row } from '../ui/layout';
 import { SectionHeader } from '../ui/SectionHeader';
-import { CastTargetSheet } from './CastTargetSheet';
 import { findRodHotspot } from './describeRod';
 import { RodCard } from './RodCard';
 import { RodInvitation } from './RodInvitation';
-import { RodSheet } from './RodSheet';
+import { RodMenu } from './RodMenu';
 
 const MAX_COLUMN_COUNT = 3;
 
@@ -33,17 +32,13 @@ function splitIntoRows(rods: RodState[]): RodState[][] {
   return [rods.slice(0, columnCount), rods.slice(columnCount)];
 }
 
-/** A card for each rod in use in the active `session`, and the sheets that act on a rod. */
+/** A card for each rod in use in the active `session`, and the menu that a card opens. */
 export function RodPanel({ session, timeline, hotspots }: RodPanelProps) {
   const { logRodEvent } = useRodActions();
-  const [sheet, setSheet] = useState<{ name: 'rod' | 'castTarget'; rodNo: number } | null>(null);
+  const [menuRodNo, setMenuRodNo] = useState<number | null>(null);
   const rods = listRodStates(timeline);
   const unusedRodNo = findUnusedRodNumber(rods);
-  const closeSheet = () => setSheet(null);
-
-  function addRod() {
-    if (unusedRodNo !== null) setSheet({ name: 'rod', rodNo: unusedRodNo });
-  }
+  const addRod = () => setMenuRodNo(unusedRodNo);
 
   function renderCard(rod: RodState) {
     const { rodNo } = rod;
@@ -55,21 +50,8 @@ export function RodPanel({ session, timeline, hotspots }: RodPanelProps) {
         rod={rod}
         hotspot={hotspot}
         isWide={rods.length === 1}
-        onPress={() => setSheet({ name: 'rod', rodNo })}
+        onPress={() => setMenuRodNo(rodNo)}
         onLogEvent={(type) => logRodEvent(session, { type, rodNo, hotspot })}
-      />
-    );
-  }
-
-  function renderRodSheet(rodNo: number) {
-    const rod = getRodState(timeline, rodNo);
-    return (
-      <RodSheet
-        session={session}
-        rod={rod}
-        hotspot={findRodHotspot(rod, hotspots)}
-        onChangeHotspot={() => setSheet({ name: 'castTarget', rodNo })}
-        onClose={closeSheet}
       />
     );
   }
@@ -93,13 +75,11 @@ export function RodPanel({ session, timeline, hotspots }: RodPanelProps) {
           ))}
         </>
       )}
-      {sheet?.name === 'rod' && renderRodSheet(sheet.rodNo)}
-      {sheet?.name === 'castTarget' && (
-        <CastTargetSheet
+      {menuRodNo !== null && (
+        <RodMenu
           session={session}
-          rodNo={sheet.rodNo}
-          hotspots={hotspots}
-          onClose={closeSheet}
+          rod={getRodState(timeline, menuRodNo)}
+          onClose={() => setMenuRodNo(null)}
         />
       )}
     </Column>

@@ -8,15 +8,13 @@ import { OptionSheet } from '../ui/OptionSheet';
 import { describeRod } from './describeRod';
 
 interface RodPickerSheetProps {
-  title: string;
   session: Session;
-  value?: number;
   onChange: (rodNo: number) => void;
   onClose: () => void;
 }
 
 /** Offers the rods in use, each with its set-up, and the next unused rod. */
-export function RodPickerSheet({ session, value, ...sheetProps }: RodPickerSheetProps) {
+export function RodPickerSheet({ session, ...sheetProps }: RodPickerSheetProps) {
   const rods = listRodStates(useDiaryQuery(getTimeline, session.id));
   const hotspots = useDiaryQuery(listHotspots, session.swimId);
   const unusedRodNo = findUnusedRodNumber(rods);
@@ -36,5 +34,5 @@ export function RodPickerSheet({ session, value, ...sheetProps }: RodPickerSheet
     });
   }
 
-  return <OptionSheet {...sheetProps} options={options} value={value} />;
+  return <OptionSheet {...sheetProps} title="Which rod?" options={options} value={undefined} />;
 }

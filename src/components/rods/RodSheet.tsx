@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { EntryKind } from '../../domain/entries/timeline';
 import type { Hotspot } from '../../domain/hotspots/hotspot';
 import type { RodState } from '../../domain/rods/getRodState';
@@ -31,12 +33,20 @@ interface RodSheetProps {
   session: Session;
   rod: RodState;
   hotspot: Hotspot | null;
+  children: ReactNode;
   onChangeHotspot: () => void;
   onClose: () => void;
 }
 
 /** The set-up of one rod and every action on it. */
-export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: RodSheetProps) {
+export function RodSheet({
+  session,
+  rod,
+  hotspot,
+  children,
+  onChangeHotspot,
+  onClose,
+}: RodSheetProps) {
   const { rodNo, rig, bait } = rod;
   const { logRodEvent, copyRodSetups } = useRodActions();
   const describeCastTarget = useDescribeCastTarget(session.swimId);
@@ -69,6 +79,7 @@ export function RodSheet({ session, rod, hotspot, onChangeHotspot, onClose }: Ro
         />
       }
     >
+      {children}
       <TimeInWater
         session={session}
         rod={rod}

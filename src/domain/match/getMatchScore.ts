@@ -10,6 +10,7 @@ export interface MatchScore {
   scoreKg: number;
   /** The catches from the start to the end of the match, both inclusive. */
   fishCount: number;
+  unweighedFishCount: number;
   /** The session's catches before the start or after the end of the match. */
   excludedFishCount: number;
   /** The weights that make up a best-fish score, heaviest first; otherwise empty. */
@@ -29,6 +30,7 @@ export function getMatchScore(
   const weightsKg = listFishWeightsKg(catches);
   const counts = {
     fishCount: catches.length,
+    unweighedFishCount: catches.length - weightsKg.length,
     excludedFishCount: sessionCatches.length - catches.length,
   };
 
