@@ -5,8 +5,10 @@ import { createPreviewServices } from './createPreviewServices';
 import { isWideWindow, showPhoneFrame } from './phoneFrame';
 
 async function startPreview() {
+  const startMs = performance.now();
   const services = await createPreviewServices();
-  performance.mark('previewServicesReady');
+  // The start-up benchmark subtracts this time, which a phone does not spend.
+  performance.measure('standIns', { start: startMs });
   registerRootComponent(() => <App services={services} />);
 }
 
