@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { requireNativeModule } from 'expo';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -21,6 +22,14 @@ function getControlTexts() {
   const bottomLabel = screen.getByRole('radio', { checked: true }).props.accessibilityLabel;
   return [...['Direction', 'Distance', 'Depth'].map(getStepperText), bottomLabel];
 }
+
+it('keeps the screen awake while it is open', () => {
+  const activateKeepAwake = jest
+    .spyOn(requireNativeModule('ExpoKeepAwake'), 'activate')
+    .mockClear();
+  renderCastEntry();
+  expect(activateKeepAwake).toHaveBeenCalledTimes(1);
+});
 
 describe('Save & next', () => {
   it('saves, advances one wrap and shows a toast (acceptance check 3)', async () => {

@@ -82,7 +82,7 @@ describe('calibration', () => {
     renderCastEntry();
     await selectCastOption('Count-down');
     await pressButton('Save');
-    expect(screen.getByText(/time a cast, or type the sink rate/)).toBeOnTheScreen();
+    expect(screen.getByText('Time a cast to a known depth, or type the rate')).toBeOnTheScreen();
   });
 
   it('rejects a calibration outside the range of sink rates', async () => {

@@ -69,7 +69,7 @@ describe('getNextCast', () => {
 describe('formatCastAdvance', () => {
   it.each([
     ['wraps', 'ft', 1, '+1 wrap'],
-    ['wraps', 'm', -0.5, '−0.5 wraps'],
+    ['wraps', 'm', -0.5, '−½ wrap'],
     ['length', 'm', 2, '+2 m'],
     ['length', 'ft', -1, '−4 ft'],
   ])(

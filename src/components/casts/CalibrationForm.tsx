@@ -47,7 +47,7 @@ export function CalibrationForm() {
 
   return (
     <FormScreen form={form} title="Calibrate count-down">
-      <Notice message="Time one cast to a spot whose depth you know. Do it again when you change the lead or the line." />
+      <Notice message="Time one cast to a depth you know. Repeat when you change lead or line." />
       <NumberField
         control={control}
         name="knownDepthM"
@@ -66,7 +66,7 @@ export function CalibrationForm() {
         control={control}
         name="sinkRateMPerSecond"
         label="Sink rate"
-        hint="Worked out from your cast. If you know it, just type it."
+        hint="Worked out from your cast, or type your own."
         range={SINK_RATE_RANGE_M_PER_SECOND}
         notation={createDecimalNotation(SINK_RATE_DISPLAY_UNITS[lengthUnit])}
       />

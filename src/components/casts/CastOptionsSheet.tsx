@@ -1,18 +1,12 @@
 import { router } from 'expo-router';
 
 import { SINK_RATE_DISPLAY_UNITS } from '../../domain/readings/countdown';
-import { formatCastAdvance } from '../../domain/readings/nextCast';
-import {
-  CAST_ADVANCES_WRAPS,
-  DEPTH_ENTRY_MODES,
-  type Settings,
-} from '../../domain/settings/settings';
+import { DEPTH_ENTRY_MODES, type Settings } from '../../domain/settings/settings';
 import { formatQuantity } from '../../domain/units/formatQuantity';
 import type { Swim } from '../../domain/venues/swim';
 import { useSetting, useUpdateSettings } from '../../hooks/useSetting';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
 import { saveRow } from '../../services/database/rows';
-import { ChipGroup } from '../ui/ChipGroup';
 import { Field } from '../ui/Field';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -22,8 +16,8 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { DistanceModeControl } from '../venues/DistanceModeControl';
+import { CastAdvanceControl } from './CastAdvanceControl';
 
-const ADVANCE_LABEL = 'After each save, move';
 const DEPTH_MODE_LABEL = 'Find the depth by';
 const DEPTH_MODE_OPTIONS = createOptions(DEPTH_ENTRY_MODES, {
   float: 'Float',
@@ -34,14 +28,9 @@ export function CastOptionsSheet({ swim, onClose }: { swim: Swim; onClose: () =>
   const updateSettings = useUpdateSettings();
   const tryWriteDiary = useTryWriteDiary();
   const lengthUnit = useSetting('lengthUnit');
-  const castAdvanceWraps = useSetting('castAdvanceWraps');
   const depthEntryMode = useSetting('depthEntryMode');
   const sinkRateMPerSecond = useSetting('sinkRateMPerSecond');
   const isLeftHanded = useSetting('isLeftHanded');
-  const advanceOptions = CAST_ADVANCES_WRAPS.map((value) => ({
-    value,
-    label: formatCastAdvance(swim.distanceMode, { lengthUnit, castAdvanceWraps: value }),
-  }));
 
   function openCalibration() {
     onClose();
@@ -61,14 +50,7 @@ export function CastOptionsSheet({ swim, onClose }: { swim: Swim; onClose: () =>
           tryWriteDiary((database) => saveRow(database, 'swims', { ...swim, distanceMode }))
         }
       />
-      <Field label={ADVANCE_LABEL} hint="Choose minus if you drag the float towards the bank.">
-        <ChipGroup
-          label={ADVANCE_LABEL}
-          options={advanceOptions}
-          value={castAdvanceWraps}
-          onChange={(value) => updateSettings({ castAdvanceWraps: value })}
-        />
-      </Field>
+      <CastAdvanceControl distanceMode={swim.distanceMode} />
       <Field label={DEPTH_MODE_LABEL}>
         <SegmentedControl
           label={DEPTH_MODE_LABEL}

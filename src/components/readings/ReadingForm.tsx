@@ -7,7 +7,7 @@ import {
 } from '../../domain/readings/reading';
 import { CAST_ANGLE_STEP_DEG, CAST_DISTANCE_STEP_WRAPS } from '../../domain/readings/stepScales';
 import { formatDayAndTime } from '../../domain/time/formatTime';
-import { createPlainNotation } from '../../domain/units/numberNotation';
+import { createDecimalNotation } from '../../domain/units/numberNotation';
 import type { Swim } from '../../domain/venues/swim';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useServices } from '../../hooks/useServices';
@@ -25,7 +25,7 @@ import { DirectionStepper } from './DirectionStepper';
 import { DistanceStepper } from './DistanceStepper';
 import { ReadingPositionCard } from './ReadingPositionCard';
 
-const SECONDS_NOTATION = createPlainNotation('s');
+const SECONDS_NOTATION = createDecimalNotation({ symbol: 's', factor: 1, maxFractionDigits: 1 });
 
 export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim }) {
   const { clock } = useServices();
@@ -81,7 +81,7 @@ export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim })
           control={control}
           name="sinkDurationSeconds"
           label="Count-down"
-          hint="Clear this once you have checked the depth with a float."
+          hint="Clear this once a float confirms the depth."
           range={SINK_DURATION_RANGE_SECONDS}
           notation={SECONDS_NOTATION}
         />

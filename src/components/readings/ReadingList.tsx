@@ -60,7 +60,7 @@ export function ReadingList({ swim }: { swim: Swim }) {
           <EmptyState
             illustration={<Illustration name="readings" />}
             title="No readings yet"
-            hint="Every cast you log is listed here, line by line."
+            hint="Every cast you log is listed here by direction, ready to check or correct."
             action={{
               label: 'Log casts',
               icon: 'plus',

@@ -21,7 +21,7 @@ export const calibrationSchema = object({
   knownDepthM: defineOptionalNumber(DEPTH_RANGE_M),
   sinkDurationSeconds: defineOptionalNumber(SINK_DURATION_RANGE_SECONDS),
   sinkRateMPerSecond: defineNumber(SINK_RATE_RANGE_M_PER_SECOND).required(
-    'Enter a known depth and time a cast, or type the sink rate',
+    'Time a cast to a known depth, or type the rate',
   ),
 });
 

@@ -1,7 +1,6 @@
 import { WRAPS_RANGE } from '../geometry/position';
 import { applySteps, type StepResult } from '../numbers/applySteps';
 import { clampToRange } from '../numbers/range';
-import { formatCount } from '../text/formatCount';
 import { FEET_PER_METRE, type LengthUnit } from '../units/units';
 import type { DistanceMode } from '../venues/swim';
 import type { Reading } from './reading';
@@ -70,7 +69,7 @@ export function getNextCast(
   };
 }
 
-/** "+1 wrap", "−0.5 m" or "+4 ft". */
+/** "+1 wrap", "−½ m" or "+4 ft". */
 export function formatCastAdvance(
   distanceMode: DistanceMode,
   { lengthUnit, castAdvanceWraps }: CastSettings,
@@ -78,5 +77,6 @@ export function formatCastAdvance(
   const unit = getDistanceUnit(distanceMode, lengthUnit);
   const magnitude = Math.abs(castAdvanceWraps) * ADVANCE_FACTORS[unit];
   const sign = castAdvanceWraps < 0 ? '−' : '+';
-  return sign + (unit === 'wraps' ? formatCount(magnitude, 'wrap') : `${magnitude} ${unit}`);
+  const unitText = unit === 'wraps' && magnitude <= 1 ? 'wrap' : unit;
+  return `${sign}${magnitude === 0.5 ? '½' : magnitude} ${unitText}`;
 }
