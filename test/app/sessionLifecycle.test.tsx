@@ -188,6 +188,15 @@ describe('the list of ended sessions', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['Rig box', '/rigs'],
+    ['Ideas', '/ideas'],
+  ])('leads to "%s"', async (label, expectedPathname) => {
+    renderApp(services, '/session');
+    await pressButton(label);
+    expect(screen).toHavePathname(expectedPathname);
+  });
+
   it('reads the next page at the end of the list', async () => {
     const swimId = addSwim(database).id;
     for (let index = 0; index < 35; index++) addSession(database, { swimId, endAt: END_AT });

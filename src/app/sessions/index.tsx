@@ -26,7 +26,7 @@ export default function PastSessionsRoute() {
           <EmptyState
             illustration={<Illustration name="session" />}
             title="No past sessions"
-            hint="A session appears here when you end it. You can also copy trips from a paper diary."
+            hint="Ended sessions appear here. You can also copy trips from a paper diary."
             action={{ label: 'Add a trip', icon: 'plus', onPress: openPastTripForm }}
           />
         }

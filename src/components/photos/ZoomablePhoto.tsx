@@ -73,7 +73,7 @@ export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhot
       gesture={Gesture.Race(doubleTapGesture, Gesture.Simultaneous(pinchGesture, panGesture))}
     >
       <View collapsable={false} style={styles.frame}>
-        <Animated.View style={[layoutStyles.fill, zoomStyle]}>
+        <Animated.View style={[styles.content, zoomStyle]}>
           <CatchPhoto
             photoPath={photoPath}
             label={label}
@@ -88,4 +88,7 @@ export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhot
   );
 }
 
-const styles = StyleSheet.create({ frame: { flex: 1, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'none' },
+});

@@ -27,11 +27,6 @@ function editEntry({ entry }: EntryItem) {
 }
 
 export function ActiveSessionScreen({ session }: { session: SessionWithLocation }) {
-  const { colors } = useTheme();
-  const timeline = useDiaryQuery(getTimeline, session.id);
-  const hotspots = useDiaryQuery(listHotspots, session.swimId);
-  const isFeeder = session.discipline === 'feeder';
-  const isCompact = useIsCompactWindow() || isFeeder;
   const menuLinks: MenuLink[] = [
     ...LIBRARY_LINKS,
     { label: 'Totals and photos', icon: 'image-multiple-outline', path: `/sessions/${session.id}` },
@@ -47,6 +42,20 @@ export function ActiveSessionScreen({ session }: { session: SessionWithLocation 
         </>
       }
     >
+      <ActiveSessionContent session={session} />
+    </TabScreen>
+  );
+}
+
+/** Reads the timeline below the header, so that a new entry does not render the header again. */
+function ActiveSessionContent({ session }: { session: SessionWithLocation }) {
+  const { colors } = useTheme();
+  const timeline = useDiaryQuery(getTimeline, session.id);
+  const hotspots = useDiaryQuery(listHotspots, session.swimId);
+  const isFeeder = session.discipline === 'feeder';
+  const isCompact = useIsCompactWindow() || isFeeder;
+  return (
+    <>
       <TimelineList
         sessionId={session.id}
         timeline={timeline}
@@ -58,16 +67,14 @@ export function ActiveSessionScreen({ session }: { session: SessionWithLocation 
             <RodPanel session={session} timeline={timeline} hotspots={hotspots} />
           </Column>
         }
-        emptyState={
-          <EmptyTimeline hint="Log feed, rigs, bait, weather and fish with the buttons below. Tight lines!" />
-        }
+        emptyState={<EmptyTimeline hint="Use the buttons below. Tight lines!" />}
         onEntryPress={editEntry}
       />
       <Column style={[styles.controls, { borderColor: colors.border }]}>
         {isFeeder && <FeederPad session={session} timeline={timeline} />}
         <QuickAddBar sessionId={session.id} isCompact={isCompact} />
       </Column>
-    </TabScreen>
+    </>
   );
 }
 

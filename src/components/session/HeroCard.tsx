@@ -1,12 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import type { SessionWithLocation } from '../../domain/session/session';
-import { useTheme } from '../../hooks/useTheme';
 import { Card } from '../ui/Card';
+import { HeroGradient } from '../ui/HeroGradient';
 import { Icon } from '../ui/Icon';
 import { layoutStyles, Row } from '../ui/layout';
 import { StatStrip, type Stat } from '../ui/StatStrip';
@@ -24,15 +23,9 @@ interface HeroCardProps {
 
 /** The card with the teal wash that opens a session's screen. Its location opens the swim's map. */
 export function HeroCard({ session, accessory, stats, children }: HeroCardProps) {
-  const { colors } = useTheme();
   return (
     <Card hasPadding={false}>
-      <LinearGradient
-        colors={[colors.primaryTint, colors.surface]}
-        start={[0.1, 0]}
-        end={[0.9, 1]}
-        style={StyleSheet.absoluteFill}
-      />
+      <HeroGradient />
       <Row style={styles.topRow}>
         <Touchable
           aria-label={`Open the map of ${session.swimName}, ${session.venueName}`}
@@ -40,8 +33,12 @@ export function HeroCard({ session, accessory, stats, children }: HeroCardProps)
           style={[layoutStyles.row, styles.location]}
         >
           <Icon name="map-outline" size={SIZES.iconSmall} color="primary" />
-          <Text variant="label" color="textMuted" numberOfLines={2} style={layoutStyles.shrink}>
-            {`${session.venueName} · ${session.swimName}`}
+          {/* Separate texts, so that a long venue name cannot hide the swim name. */}
+          <Text variant="label" color="textMuted" numberOfLines={1} style={layoutStyles.shrink}>
+            {session.venueName}
+          </Text>
+          <Text variant="label" color="textMuted" numberOfLines={1} style={styles.swimName}>
+            {`· ${session.swimName}`}
           </Text>
         </Touchable>
         {accessory}
@@ -54,7 +51,8 @@ export function HeroCard({ session, accessory, stats, children }: HeroCardProps)
 
 const styles = StyleSheet.create({
   topRow: { paddingHorizontal: SPACING.lg },
-  location: { flex: 1, gap: SPACING.sm, minHeight: SIZES.touchTarget },
+  location: { flex: 1, gap: SPACING.xs, minHeight: SIZES.touchTarget },
+  swimName: { flexShrink: 0, maxWidth: '55%' },
   // Overlaps the blank part of the touch targets above it.
   content: { marginTop: -SPACING.md, paddingHorizontal: SPACING.lg, pointerEvents: 'none' },
 });

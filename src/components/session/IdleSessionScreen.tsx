@@ -58,7 +58,7 @@ export function IdleSessionScreen() {
           <EmptyState
             illustration={<Illustration name="session" />}
             title="No sessions yet"
-            hint="Start one when you reach the bank, then log feed, rigs, weather and fish as they happen."
+            hint="Start one on the bank, then log feed, rigs, weather and fish as you go."
           />
         }
       />

@@ -38,7 +38,7 @@ export function PastTripForm() {
         adjustStartTime={adjustTime}
         adjustEndTime={adjustTime}
       />
-      <Notice icon="notebook-outline" message="Save the trip, then add its catches and notes." />
+      <Notice icon="notebook-outline" message="Save the trip, then add its catches." />
     </FormScreen>
   );
 }

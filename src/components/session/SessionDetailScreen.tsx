@@ -49,7 +49,7 @@ export function SessionDetailScreen({ session }: { session: SessionWithLocation 
             <FeedTotals timeline={timeline} hotspots={hotspots} />
           </Column>
         }
-        emptyState={<EmptyTimeline hint="Add the catches, feed and notes that you remember." />}
+        emptyState={<EmptyTimeline hint="Add the fish and notes you remember." />}
         onEntryPress={setSelectedItem}
       />
       {selectedItem && <EntrySheet item={selectedItem} onClose={() => setSelectedItem(null)} />}

@@ -10,8 +10,8 @@ import { ListRow } from '../ui/ListRow';
 import { describeEntryItem } from './describeEntryItem';
 import { ENTRY_KIND_APPEARANCES } from './entryKinds';
 
-const MAX_LINE_COUNT = 4;
-const MAX_NOTE_PREVIEW_LENGTH = 70;
+const MAX_LINE_COUNT = 3;
+const MAX_NOTE_PREVIEW_LENGTH = 48;
 
 function getNotePreview(note: string): string {
   const characters = [...note.replace(/\s+/g, ' ')];

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { RADII } from '../../constants/theme';
 import { ENTRY_TABLE_NAMES } from '../../domain/entries/timeline';
 import type { EntryItem } from '../../domain/session/buildTimelineItems';
 import { joinParts } from '../../domain/text/joinParts';
@@ -8,8 +11,12 @@ import { useUnitSettings } from '../../hooks/useSetting';
 import { useStores } from '../../hooks/useStores';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
 import { deleteRow } from '../../services/database/rows';
-import { ActionSheet, type SheetAction } from '../ui/ActionSheet';
+import { CatchPhoto } from '../catches/CatchPhoto';
+import { Button } from '../ui/Button';
+import { layoutStyles } from '../ui/layout';
+import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 import { describeEntryItem } from './describeEntryItem';
 
 /** An entry in full, with its edit and delete actions. */
@@ -38,27 +45,44 @@ export function EntrySheet({ item, onClose }: { item: EntryItem; onClose: () => 
     });
   }
 
-  const actions: SheetAction[] = [
-    {
-      label: 'Edit entry',
-      icon: 'pencil-outline',
-      onPress: () => openEntryForm(entry.kind, { entryId: entry.id }),
-    },
-    { label: 'Delete entry', icon: 'trash-can-outline', accent: 'danger', onPress: confirmDelete },
-  ];
-  if (entry.kind === 'catch' && entry.photoPath !== null) {
-    actions.unshift({
-      label: 'View photo',
-      icon: 'image-outline',
-      accent: 'highlight',
-      onPress: () => openPhotoViewer(entry),
-    });
-  }
+  const closeAndRun = (action: () => void) => () => {
+    onClose();
+    action();
+  };
 
   return (
-    <ActionSheet title={entry.kind === 'idea' ? 'Idea' : title} actions={actions} onClose={onClose}>
+    <Sheet
+      title={entry.kind === 'idea' ? 'Idea' : title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label="Delete"
+            aria-label="Delete entry"
+            icon="trash-can-outline"
+            variant="danger"
+            onPress={closeAndRun(confirmDelete)}
+            style={layoutStyles.fill}
+          />
+          <Button
+            label="Edit"
+            aria-label="Edit entry"
+            icon="pencil-outline"
+            onPress={closeAndRun(() => openEntryForm(entry.kind, { entryId: entry.id }))}
+            style={layoutStyles.fill}
+          />
+        </>
+      }
+    >
+      {entry.kind === 'catch' && entry.photoPath !== null && (
+        <Touchable aria-label="View photo" onPress={closeAndRun(() => openPhotoViewer(entry))}>
+          <CatchPhoto photoPath={entry.photoPath} label={title} style={styles.photo} />
+        </Touchable>
+      )}
       <Text color="textMuted">{joinParts([subtitle, catchSetup], '\n')}</Text>
       {text !== null && <Text selectable>{text}</Text>}
-    </ActionSheet>
+    </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ photo: { aspectRatio: 16 / 9, borderRadius: RADII.control } });
