@@ -31,5 +31,14 @@ export function createAnalysisDiary(database = createTestDatabase()) {
     return { id, logEntry, logCatches };
   }
 
-  return { database, swim, addTimedSession };
+  /** 3 fish on boilie on 1 May, and 2 on tiger nut on 3 May. */
+  function addTwoSessions(secondSessionValues = {}) {
+    const first = addTimedSession(6, 18);
+    const second = addTimedSession(54, 60, secondSessionValues);
+    first.logCatches(3, { bait: 'Boilie', weightKg: 10 });
+    second.logCatches(2, { bait: 'Tiger nut', species: 'common', weightKg: 7 });
+    return { first, second };
+  }
+
+  return { database, swim, addTimedSession, addTwoSessions };
 }

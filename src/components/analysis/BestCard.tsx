@@ -11,6 +11,8 @@ import { SETUP_PRESENTATIONS } from './setupPresentations';
 
 /** The characters of the `stat` variant that fit across half of a 360 dp screen. */
 const MAX_LARGE_NAME_LENGTH = 11;
+/** Longer names would take more than three lines, so their card takes the full width. */
+const MAX_HALF_WIDTH_NAME_LENGTH = 30;
 
 interface BestCardProps {
   dimension: SetupDimension;
@@ -47,7 +49,7 @@ export function BestCard({ dimension, groups, totalFishCount, filter }: BestCard
     <Card
       aria-label={`${title}: ${names}, ${sample}`}
       onPress={() => openCatchList(names, filter, { dimension, values })}
-      style={styles.card}
+      style={[styles.card, names.length > MAX_HALF_WIDTH_NAME_LENGTH && styles.fullWidth]}
     >
       {heading}
       <Text
@@ -64,5 +66,12 @@ export function BestCard({ dimension, groups, totalFishCount, filter }: BestCard
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, alignSelf: 'stretch', gap: 0, paddingVertical: SPACING.md },
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignSelf: 'stretch',
+    gap: 0,
+    paddingVertical: SPACING.md,
+  },
+  fullWidth: { flexBasis: '100%' },
 });

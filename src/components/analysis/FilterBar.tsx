@@ -13,6 +13,9 @@ import { createOptions, type Option } from '../ui/options';
 import { DateRangeSheet } from './DateRangeSheet';
 import { FilterChip } from './FilterChip';
 
+/** Keeps the period chip in view beside a long venue name. */
+const MAX_VENUE_CHIP_WIDTH = 208;
+
 const PERIOD_OPTIONS: Option<PeriodPreset | 'custom'>[] = [
   ...createOptions(PERIOD_PRESETS, PERIOD_LABELS),
   { value: 'custom', label: 'Choose dates…' },
@@ -38,6 +41,7 @@ export function FilterBar({ state }: { state: AnalysisFilterState }) {
           ]}
           value={filter.venueId}
           onChange={state.setVenueId}
+          style={styles.venueChip}
         />
         <FilterChip
           title="Period"
@@ -51,6 +55,7 @@ export function FilterBar({ state }: { state: AnalysisFilterState }) {
         {state.canFilterDiscipline && (
           <FilterChip
             title="Style"
+            placeholder="Style"
             options={DISCIPLINE_OPTIONS}
             value={filter.discipline}
             onChange={state.setDiscipline}
@@ -68,4 +73,7 @@ export function FilterBar({ state }: { state: AnalysisFilterState }) {
   );
 }
 
-const styles = StyleSheet.create({ bar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs } });
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: GUTTER, paddingBottom: SPACING.xs },
+  venueChip: { maxWidth: MAX_VENUE_CHIP_WIDTH },
+});

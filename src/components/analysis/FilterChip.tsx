@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Chip } from '../ui/Chip';
 import type { Option, OptionValue } from '../ui/options';
 import { OptionSheet } from '../ui/OptionSheet';
-
-/** Keeps the next chip in view beside a long venue name. */
-const MAX_CHIP_WIDTH = 264;
 
 interface FilterChipProps<Value extends OptionValue> {
   title: string;
@@ -15,30 +12,34 @@ interface FilterChipProps<Value extends OptionValue> {
   value: Value;
   /** Defaults to the label of the selected option. */
   label?: string;
+  /** A shorter text to show while no filter is applied. */
+  placeholder?: string;
+  style?: StyleProp<ViewStyle>;
   onChange: (value: Value) => void;
 }
 
 export function FilterChip<Value extends OptionValue>({
   label,
+  placeholder,
+  style,
   ...sheetProps
 }: FilterChipProps<Value>) {
   const { title, options, value } = sheetProps;
   const [isOpen, setIsOpen] = useState(false);
   const selectedOption = options.find((option) => option.value === value) ?? options[0];
+  const isApplied = selectedOption !== options[0];
   const chipLabel = label ?? selectedOption.label;
   return (
     <>
       <Chip
-        label={chipLabel}
+        label={isApplied ? chipLabel : (placeholder ?? chipLabel)}
         aria-label={`${title}: ${chipLabel}`}
-        isSelected={selectedOption !== options[0]}
+        isSelected={isApplied}
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
-        style={styles.chip}
+        style={style}
       />
       {isOpen && <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: MAX_CHIP_WIDTH } });

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useDeferredDiaryQuery } from '../../hooks/useDeferredDiaryQuery';
 import { getOverview } from '../../services/analysis/getOverview';
 import { Row } from '../ui/layout';
@@ -17,7 +19,7 @@ export function OverviewSection({ filter, nowMs }: SectionProps) {
   return (
     <>
       <SummaryCard overview={overview} filter={filter} />
-      <Row gap="md">
+      <Row gap="md" style={styles.bestCards}>
         <BestCard dimension="bait" groups={baitGroups} totalFishCount={fishCount} filter={filter} />
         <BestCard
           dimension="hotspot"
@@ -33,3 +35,5 @@ export function OverviewSection({ filter, nowMs }: SectionProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ bestCards: { flexWrap: 'wrap' } });

@@ -4,6 +4,7 @@ import { formatCount } from '../../domain/text/formatCount';
 import { PRESSURE_TRENDS, type PressureTrend } from '../../domain/weather/pressureTrend';
 import { openCatchList } from '../../hooks/openCatchList';
 import { BarList, type Bar } from '../charts/BarList';
+import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { ChartCard } from './ChartCard';
 import { ChartHint } from './ChartHint';
@@ -48,9 +49,7 @@ export function PressureCard({
   return (
     <ChartCard title={TITLE} subtitle="Fish caught between two pressure readings">
       <PressureChart dots={dots} />
-      <Text variant="label" color="textMuted" align="right">
-        Fish per hour
-      </Text>
+      <SectionHeader title="Fish per hour" />
       <BarList bars={bars} unit="fish per hour" />
       <Text variant="secondary" color="textMuted">
         {unmatchedFishCount === 0

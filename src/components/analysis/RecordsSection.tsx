@@ -20,7 +20,7 @@ export function RecordsSection({ filter }: SectionProps) {
       <EmptyState
         icon="trophy-outline"
         title="No weighed fish"
-        hint="Add the weight when you log a catch, and your best of each species appears here."
+        hint="Add the weight when you log a catch to see your best of each species."
       />
     );
   }

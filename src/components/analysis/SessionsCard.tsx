@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import type { AnalysisFilter } from '../../domain/analysis/analysisFilter';
-import { joinParts } from '../../domain/text/joinParts';
 import { formatDateRange } from '../../domain/time/formatDateRange';
 import { formatDate } from '../../domain/time/formatTime';
 import { openCatchList } from '../../hooks/openCatchList';
@@ -10,7 +9,6 @@ import type { SessionCount } from '../../services/analysis/getOverview';
 import { ColumnChart } from '../charts/ColumnChart';
 import { IconButton } from '../ui/IconButton';
 import { Row } from '../ui/layout';
-import { Text } from '../ui/Text';
 import { ChartCard } from './ChartCard';
 
 const TITLE = 'Catches per session';
@@ -29,7 +27,6 @@ export function SessionsCard({ sessionCounts, filter }: SessionsCardProps) {
   const offset = Math.min(requestedOffset, maxOffset);
   const startIndex = maxOffset - offset;
   const sessions = sessionCounts.slice(startIndex, startIndex + SESSIONS_PER_PAGE);
-  const hasPages = maxOffset > 0;
 
   function openSession({ id, startAt, fishCount }: SessionCount) {
     if (fishCount === 0) router.navigate(`/sessions/${id}`);
@@ -58,7 +55,11 @@ export function SessionsCard({ sessionCounts, filter }: SessionsCardProps) {
   );
 
   return (
-    <ChartCard title={TITLE} action={hasPages && pageButtons}>
+    <ChartCard
+      title={TITLE}
+      subtitle={formatDateRange(sessions[0].startAt, sessions[sessions.length - 1].startAt)}
+      action={maxOffset > 0 && pageButtons}
+    >
       <ColumnChart
         title={TITLE}
         columns={sessions.map(({ startAt, fishCount }) => ({
@@ -68,13 +69,6 @@ export function SessionsCard({ sessionCounts, filter }: SessionsCardProps) {
         }))}
         onColumnPress={(index) => openSession(sessions[index])}
       />
-      <Text variant="secondary" color="textMuted">
-        {joinParts([
-          formatDateRange(sessions[0].startAt, sessions[sessions.length - 1].startAt),
-          hasPages &&
-            `${startIndex + 1}–${startIndex + sessions.length} of ${sessionCounts.length}`,
-        ])}
-      </Text>
     </ChartCard>
   );
 }

@@ -70,7 +70,7 @@ function BarRow({ bar, unit, maxValue }: { bar: Bar; unit: string; maxValue: num
   };
   const content = (
     <>
-      <Row>
+      <Row style={styles.labels}>
         {leading}
         <Text style={layoutStyles.fill}>{label}</Text>
         <Text variant="bodyStrong">{figure}</Text>
@@ -101,5 +101,6 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
+  labels: { alignItems: 'flex-end' },
   actions: { flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -8,6 +8,7 @@ import { BAR_CHART_PADDING, formatEmptyLabel, useChartWidth } from './chartLayou
 import { useChartTheme } from './useChartTheme';
 
 const BAR_HEIGHT = 8;
+const MIN_BAR_WIDTH = 4;
 const FADED_OPACITY = 0.45;
 
 export interface HorizontalBarProps {
@@ -57,7 +58,7 @@ export function HorizontalBar({
             <Rect
               x={bar.x}
               y={BAR_CHART_PADDING.top}
-              width={bar.width}
+              width={bar.value > 0 ? Math.max(bar.width, MIN_BAR_WIDTH) : 0}
               height={BAR_HEIGHT}
               rx={BAR_HEIGHT / 2}
               fill={bar.color}

@@ -37,7 +37,7 @@ export function describeConditions(entries: readonly WeatherEntry[]): string[] {
   const water = formatExtent(entries.flatMap(({ waterTempC }) => waterTempC ?? []));
   const pressure = formatEndpoints(entries.flatMap(({ pressureHpa }) => pressureHpa ?? []));
   return [
-    skies,
+    skies.charAt(0) + skies.slice(1).toLowerCase(),
     winds && `Wind ${winds}`,
     air && `Air ${air} °C`,
     water && `Water ${water} °C`,

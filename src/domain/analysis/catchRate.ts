@@ -1,4 +1,3 @@
-import { formatDecimal } from '../numbers/formatDecimal';
 import { MS_PER_HOUR } from '../time/timestamp';
 
 export const RATE_ROD_HOURS = 10;
@@ -20,5 +19,6 @@ export function isSmallSample({ fishCount }: Sample): boolean {
 
 /** One decimal, or two significant digits below 1: "12.5", "0.63", "0.042". */
 export function formatCatchRate(rate: number): string {
-  return rate < 1 ? String(Number(rate.toPrecision(2))) : formatDecimal(rate, 1);
+  if (rate === 0) return '0';
+  return rate < 1 ? rate.toPrecision(2) : rate.toFixed(1);
 }

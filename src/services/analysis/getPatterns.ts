@@ -17,7 +17,7 @@ import { listCountGroups } from './setupGroups';
 
 const HOURS_PER_DAY = 24;
 
-export interface Patterns {
+interface Patterns {
   /** Indexed by the recorded local hour. */
   fishCountsByHour: number[];
   rigGroups: CatchGroup[];

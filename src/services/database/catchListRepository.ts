@@ -19,7 +19,7 @@ const ORDER_SQL = {
   // Of two equal weights, the earlier catch holds the record.
   heaviest: 'weightKg DESC, unixepoch(at), sequence',
 };
-export type CatchOrder = keyof typeof ORDER_SQL;
+type CatchOrder = keyof typeof ORDER_SQL;
 
 /** `idsSql` is a query for the ids of the catches to list. */
 function getListSql(idsSql: string, order: CatchOrder): string {
@@ -48,7 +48,7 @@ export function listSelectedCatches(
   return queryFiltered(database, filter, getListSql(idsSql, order), parameters);
 }
 
-export interface SelectionTotals {
+interface SelectionTotals {
   fishCount: number;
   /** Null when no selected fish was weighed. */
   heaviestWeightKg: number | null;
