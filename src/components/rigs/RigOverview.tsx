@@ -51,8 +51,8 @@ export function RigOverview({ template, onEdit }: { template: RigTemplate; onEdi
       {!hasComponents && (
         <RowGroup>
           <ListRow
-            title="Add the hook, hooklink and lead"
-            subtitle="Until then the picture shows a typical rig."
+            title="Add its parts"
+            subtitle="The picture shows a typical rig."
             leading={<IconTile icon="hook" />}
             onPress={onEdit}
           />

@@ -54,7 +54,7 @@ function combineParts(
       endTackle.figure,
     ],
     anchors,
-    extent: [anchors.hooklink, ...lead.body.extent, ...endTackle.extent],
+    extent: [lead.hooklinkStart, anchors.hooklink, ...lead.body.extent, ...endTackle.extent],
     topParts,
   };
 }
