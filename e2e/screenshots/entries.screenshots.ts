@@ -101,6 +101,8 @@ test('edited catch in pounds and ounces, with a missing photo', async ({ page })
     settings: { weightUnit: 'lb_oz' },
   });
   await captureScreen(page, 'catch-edit');
+  await scrollToTop(page.getByText('Photo', { exact: true }));
+  await captureScreen(page, 'catch-photo-missing');
   await captureFormEnd(page, 'catch-longest');
 });
 

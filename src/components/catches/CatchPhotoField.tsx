@@ -42,7 +42,12 @@ export function CatchPhotoField({ control, status, onPick, onRemove }: CatchPhot
       <Column>
         {photoPath !== null && (
           <View>
-            <CatchPhoto photoPath={photoPath} label="Photo of this catch" style={styles.photo} />
+            <CatchPhoto
+              photoPath={photoPath}
+              label="Photo of this catch"
+              hasMissingCaption
+              style={styles.photo}
+            />
             <IconButton
               icon="close"
               label="Remove photo"

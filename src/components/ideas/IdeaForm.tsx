@@ -27,6 +27,7 @@ export function IdeaForm({ session, entry }: IdeaFormProps) {
         label="Idea"
         placeholder="What did you notice? What will you try next?"
         multiline
+        isTall
         autoFocus={!entry}
       />
     </EntryFormScreen>
