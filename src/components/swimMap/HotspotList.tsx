@@ -86,8 +86,7 @@ export function HotspotList({
 const styles = StyleSheet.create({
   header: {
     paddingHorizontal: GUTTER,
-    paddingTop: SPACING.xs,
-    paddingBottom: SPACING.sm,
+    paddingVertical: SPACING.sm,
     zIndex: 1,
   },
   rows: { gap: SPACING.sm, paddingHorizontal: GUTTER },

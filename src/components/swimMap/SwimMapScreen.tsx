@@ -16,9 +16,9 @@ import { SwimMap } from './SwimMap';
 import { SwimMenuButton } from './SwimMenuButton';
 
 /** The list and the card share this height, so that a selection does not resize the map. */
-const PANEL_HEIGHT = 268;
+const PANEL_HEIGHT = 270;
 /** A compact window lists hotspots in one row, and its card also covers the map's legend. */
-const COMPACT_CARD_HEIGHT = 232;
+const COMPACT_CARD_HEIGHT = 234;
 const PANEL_SCALE_RANGE = { min: 1, max: 1.25 };
 
 interface SwimMapScreenProps {

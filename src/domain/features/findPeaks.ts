@@ -17,12 +17,17 @@ const ADJACENT_SAMPLE_COUNT = 8;
 
 type IndicesByPeakType = Record<PeakType, Set<number>>;
 
+/** True when none of the ADJACENT_SAMPLE_COUNT samples nearest to `sample` is shallower. */
 function isLocallyShallowest(samples: readonly Sample[], sample: Sample): boolean {
-  return samples
-    .map((other) => ({ depthM: other.depthM, distanceM: getDistanceM(sample, other) }))
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .slice(1, 1 + ADJACENT_SAMPLE_COUNT)
-    .every(({ depthM }) => depthM >= sample.depthM);
+  const isolationM2 = Math.min(
+    ...samples
+      .filter(({ depthM }) => depthM < sample.depthM)
+      .map((other) => getSquaredDistanceM2(sample, other)),
+  );
+  const nearerSamples = samples.filter(
+    (other) => getSquaredDistanceM2(sample, other) < isolationM2,
+  );
+  return nearerSamples.length > ADJACENT_SAMPLE_COUNT;
 }
 
 /** False when `candidate` stands out only against an opposite feature, as the bed beside a bar does. */
@@ -113,8 +118,14 @@ export function* findPeaks(
       continue;
 
     const region = growPeakRegion(samples, candidate);
-    const isPartOfEarlierPeak = region.some((index) => visited[type].has(index));
-    for (const index of region) visited[type].add(index);
+    const newIndices = region.filter((index) => !visited[type].has(index));
+    for (const index of newIndices) visited[type].add(index);
+    const hasFlanks = !isBasin(samples, trend, candidate, region);
+    for (const index of listFootprint(samples, candidate, newIndices)) {
+      footprints[type].add(index);
+      if (hasFlanks) footprintIndices.add(index);
+    }
+    const isPartOfEarlierPeak = newIndices.length < region.length;
     if (isPartOfEarlierPeak) continue;
 
     // Next to an opposite feature, a flank can pass isIndependent where the summit has not.
@@ -123,10 +134,6 @@ export function* findPeaks(
     );
     detections.push(createDetection(samples, summit ?? candidate, region));
     for (const index of region) regions[type].add(index);
-    const footprint = listFootprint(samples, candidate, region);
-    for (const index of footprint) footprints[type].add(index);
-    if (isBasin(samples, trend, candidate, region)) continue;
-    for (const index of footprint) footprintIndices.add(index);
   }
   return { detections, footprintIndices };
 }

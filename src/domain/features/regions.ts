@@ -61,12 +61,13 @@ export function growRegion(
   function addToRegion(index: number) {
     region.push(index);
     const parent = samples[index];
+    const nearNonMembers = nonMembers.filter((sample) => isShortEdge(parent, sample));
     for (const edge of pendingEdges) {
       const sample = samples[edge.index];
       const costFactor = sample.angleDeg === parent.angleDeg ? SAME_LINE_COST_FACTOR : 1;
       const cost = costFactor * getSquaredDistanceM2(parent, sample);
       if (cost >= edge.cost) continue;
-      if (isShortEdge(parent, sample) && !areConnected(parent, sample, nonMembers)) continue;
+      if (isShortEdge(parent, sample) && !areConnected(parent, sample, nearNonMembers)) continue;
       edge.cost = cost;
       edge.parent = parent;
     }

@@ -9,6 +9,8 @@ const SAME_POSITION_RADIUS_M = 0.001;
 
 export interface BedSample {
   /** From the interpolated surface; null when no reading is in range. */
+  surfaceDepthM: number | null;
+  /** surfaceDepthM, except exactly on a reading, where the kriging nugget would alter a measurement. */
   depthM: number | null;
   /** False only when a reading that is not a count-down lies at the position. */
   isApproximate: boolean;
@@ -17,6 +19,10 @@ export interface BedSample {
 }
 
 export type BedSampler = (position: PolarPosition) => BedSample;
+
+function getMeanDepthM(readings: readonly Reading[]): number {
+  return readings.reduce((sum, { depthM }) => sum + depthM, 0) / readings.length;
+}
 
 /** `readings` are in insertion order. */
 export function createBedSampler(
@@ -29,17 +35,22 @@ export function createBedSampler(
 
   return (position) => {
     const point = convertToPoint(position, wrapLengthM);
-    const sample: BedSample = { depthM: estimateDepthM(point), isApproximate: true, bottom: null };
-    let minDistanceM = BOTTOM_RADIUS_M;
-    readings.forEach(({ bottom, sinkDurationSeconds }, index) => {
-      const distanceM = getDistanceM(point, readingPoints[index]);
-      if (distanceM > minDistanceM) return;
-      minDistanceM = distanceM;
-      sample.bottom = bottom;
-      if (distanceM <= SAME_POSITION_RADIUS_M && sinkDurationSeconds === null) {
-        sample.isApproximate = false;
-      }
-    });
-    return sample;
+    const distancesM = readingPoints.map((readingPoint) => getDistanceM(point, readingPoint));
+    const minDistanceM = Math.min(...distancesM);
+    const coincidentReadings = readings.filter(
+      (_, index) => distancesM[index] <= SAME_POSITION_RADIUS_M,
+    );
+    const surfaceDepthM = estimateDepthM(point);
+    return {
+      surfaceDepthM,
+      depthM: coincidentReadings.length > 0 ? getMeanDepthM(coincidentReadings) : surfaceDepthM,
+      isApproximate: coincidentReadings.every(
+        ({ sinkDurationSeconds }) => sinkDurationSeconds !== null,
+      ),
+      bottom:
+        minDistanceM <= BOTTOM_RADIUS_M
+          ? readings[distancesM.lastIndexOf(minDistanceM)].bottom
+          : null,
+    };
   };
 }

@@ -42,7 +42,7 @@ export function* computeProfile(
 
   const sections: ProfilePoint[][] = [[]];
   for (const wraps of [...wrapCounts].sort((first, second) => first - second)) {
-    const { depthM, bottom } = sampleBed({ angleDeg: line.angleDeg, wraps });
+    const { surfaceDepthM: depthM, bottom } = sampleBed({ angleDeg: line.angleDeg, wraps });
     if (depthM === null) sections.push([]);
     else sections[sections.length - 1].push({ wraps, depthM, bottom });
     yield;
