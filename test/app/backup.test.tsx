@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { getSettings } from '../../src/services/database/settingsRepository';
@@ -30,8 +30,9 @@ beforeEach(async () => {
   services = await createBackupContext();
 });
 
+/** `pressButton` would await the operation, which cannot finish until the fake timers advance. */
 async function runOperation(buttonName) {
-  await pressButton(buttonName);
+  fireEvent.press(screen.getByRole('button', { name: buttonName }));
   await advanceTimers(OPERATION_DURATION_MS);
 }
 

@@ -51,7 +51,7 @@ export default function ExportBackupRoute() {
           direction="export"
           status="failed"
           title="Backup could not be created"
-          hint="Storage may be full: a backup needs about twice the space of your diary and its photos. Your diary has not been changed."
+          hint="Storage may be full. A backup needs about twice the space that your diary and its photos take up."
           footer={
             <Button
               label="Try again"

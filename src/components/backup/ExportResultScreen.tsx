@@ -5,7 +5,6 @@ import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
 import { layoutStyles } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
-import { Notice } from '../ui/Notice';
 import { RowGroup } from '../ui/RowGroup';
 import { BackupStatusScreen } from './BackupStatusScreen';
 import { DiaryCountsStrip } from './DiaryCountsStrip';
