@@ -11,12 +11,14 @@ import { FormScreen } from '../../src/components/ui/FormScreen';
 import { catchSchema, FISH_WEIGHT_RANGE_KG } from '../../src/domain/catches/catch';
 import { useEntryForm } from '../../src/hooks/useEntryForm';
 import { saveSettings } from '../../src/services/database/settingsRepository';
+import { getLondonTimestamp } from '../fakes/getLondonTimestamp';
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
 import { addSession } from '../support/factories';
 import { enterText, pickDateTime, pressButton } from '../support/interactions';
 
-function renderForm({ initialValues = {}, settings = {}, sessionValues = {} } = {}) {
+function renderForm({ initialValues = {}, settings = {}, sessionValues = {}, clock = {} } = {}) {
   const services = createTestServices();
+  Object.assign(services.clock, clock);
   const session = addSession(services.database, sessionValues);
   saveSettings(services.database, settings);
   const onSave = jest.fn();
@@ -138,6 +140,13 @@ describe('useEntryForm', () => {
     const onSave = renderForm({ sessionValues: endedSession });
     await pickDateTime('Time', '2027-05-01T09:15');
     expect(await saveForm(onSave)).toMatchObject({ at: '2027-05-01T09:15:00+01:00' });
+  });
+
+  it('uses the later UTC offset after a clock change within the session', async () => {
+    const sessionValues = { startAt: '2027-10-30T18:00:00+01:00', endAt: '2027-10-31T10:00:00Z' };
+    const onSave = renderForm({ sessionValues, clock: { getTimestamp: getLondonTimestamp } });
+    await pickDateTime('Time', '2027-10-31T09:30');
+    expect(await saveForm(onSave)).toMatchObject({ at: '2027-10-31T09:30:00Z' });
   });
 
   it('accepts the minute in which the session started', async () => {
