@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { findChromiumPath } from './e2e/support/findChromiumPath';
+import { getLaunchOptions } from './e2e/support/getLaunchOptions';
 
 const PORT = 8090;
 /** Set PREVIEW_URL to test a running preview instead of a new production build. */
@@ -23,10 +23,7 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,
-    launchOptions: {
-      executablePath: findChromiumPath(),
-      args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
-    },
+    launchOptions: getLaunchOptions(),
   },
   webServer: runningPreviewUrl
     ? undefined

@@ -1,7 +1,7 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 
-import { findChromiumPath } from '../e2e/support/findChromiumPath';
+import { getLaunchOptions } from '../e2e/support/getLaunchOptions';
 
 const ICON_SIZE = 1024;
 /** Android masks an adaptive icon to a circle about two thirds as wide. */
@@ -17,7 +17,7 @@ const CSS_BY_FILE_NAME = {
 /** Renders every icon in assets/ from assets/mark.svg. */
 async function generateIcons() {
   const markSvg = readFileSync('assets/mark.svg', 'utf8');
-  const browser = await chromium.launch({ executablePath: findChromiumPath() });
+  const browser = await chromium.launch(getLaunchOptions());
   const page = await browser.newPage({ viewport: { width: ICON_SIZE, height: ICON_SIZE } });
   for (const [fileName, css] of Object.entries(CSS_BY_FILE_NAME)) {
     await page.setContent(

@@ -4,7 +4,7 @@ import { delimiter, join } from 'node:path';
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 /** Returns CHROMIUM_PATH, or the first Chromium executable on PATH. */
-export function findChromiumPath(): string {
+function findChromiumPath(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
     (process.env.PATH ?? '')
@@ -13,4 +13,12 @@ export function findChromiumPath(): string {
       .find(existsSync);
   if (!executablePath) throw new Error('No Chromium executable on PATH; set CHROMIUM_PATH');
   return executablePath;
+}
+
+/** The installed Chromium, with WebGL rendered in software so that no GPU is needed. */
+export function getLaunchOptions() {
+  return {
+    executablePath: findChromiumPath(),
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader', '--disable-gpu-compositing'],
+  };
 }
