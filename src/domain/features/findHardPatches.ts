@@ -20,6 +20,7 @@ export function findHardPatches(
   const isHard = (index: number) => !SOFT_BOTTOMS.includes(samples[index].bottom);
   const pendingIndices = new Set([...samples.keys()].filter(isHard));
   const softCount = samples.length - pendingIndices.size;
+  if (softCount === 0) return [];
   // With an elevation of 1 for hard and 0 for soft, a prominent sample is enclosed by soft ones.
   const measureProminence = createProminenceMeasure(
     samples,
