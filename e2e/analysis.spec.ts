@@ -65,3 +65,8 @@ test('a period without catches shows the empty state', async ({ page }) => {
   await selectOption(page, 'Today');
   await expect(getVisibleText(page, 'No catches in this period')).toBeVisible();
 });
+
+test('Compare shows two sessions side by side', async ({ page }) => {
+  await pressButton(page, 'Compare sessions');
+  await expect(page.getByRole('group', { name: 'Weight: 28.5 kg against 19 kg' })).toBeVisible();
+});

@@ -88,6 +88,8 @@ test('30 baits and the longest names', async ({ page }) => {
   await selectOption(page, LONG_VENUE_NAME);
   await captureAt(page, 'Analysis', 'long-names');
   await captureAt(page, 'By bait', 'many-baits');
+  await selectOption(page, 'Records');
+  await captureAt(page, 'Bests in this selection', 'record-without-photo');
 });
 
 test('200 sessions', async ({ page }) => {

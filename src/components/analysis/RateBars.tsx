@@ -38,7 +38,7 @@ export function RateBars({ dimension, filter, nowMs }: RateBarsProps) {
     <>
       <BarList bars={bars} unit={`fish per ${RATE_ROD_HOURS} rod-hours`} />
       <Text variant="secondary" color="textMuted">
-        {`Fish per ${RATE_ROD_HOURS} rod-hours, from rods with a logged cast.`}
+        {`Fish per ${RATE_ROD_HOURS} rod-hours, from logged casts.`}
       </Text>
     </>
   );

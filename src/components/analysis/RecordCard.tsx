@@ -35,14 +35,15 @@ export function RecordCard({ record, isFeatured, onPress }: RecordCardProps) {
       onPress={onPress}
       style={styles.card}
     >
-      {record.photoPath === null ? (
+      {record.photoPath === null && !isFeatured && (
         <View style={[styles.photo, styles.placeholder, { backgroundColor: colors.surfaceRaised }]}>
           <Icon name="fish" size={SIZES.tile} color="textMuted" />
           <Text variant="caption" color="textMuted">
             No photo
           </Text>
         </View>
-      ) : (
+      )}
+      {record.photoPath !== null && (
         <CatchPhoto
           photoPath={record.photoPath}
           label={`Photo of ${speciesName}`}

@@ -21,7 +21,7 @@ export function SummaryCard({ overview, filter }: { overview: Overview; filter: 
   const heaviestCatch = heaviestCatches.at(0);
   const speciesNames = heaviestCatches.map(({ species }) => SPECIES_LABELS[species]).join(', ');
   const sampleText = heaviestCatch
-    ? `Heaviest of ${weighedFishCount} weighed: ${speciesNames}`
+    ? `${speciesNames} · best of ${weighedFishCount} weighed`
     : 'No fish weighed';
   return (
     <RowGroup>
