@@ -38,6 +38,7 @@ module.exports = {
   plugins: [
     'expo-router',
     'expo-sqlite',
+    ['expo-navigation-bar', { enforceContrast: false, style: 'light' }],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BACKGROUND_COLOR },

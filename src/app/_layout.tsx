@@ -24,7 +24,12 @@ export default function RootLayout() {
     <ToastHost>
       <Stack
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+        screenOptions={{
+          headerShown: false,
+          // On iOS 26 a back swipe could otherwise start on a stepper or the map.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.background },
+        }}
       />
     </ToastHost>
   );

@@ -42,12 +42,17 @@ export function FormScreen<Values extends FieldValues>({
   const { errors } = useFormState({ control: form.control });
   return (
     <StackScreen {...props}>
-      {preview && !isKeyboardVisible && <Column style={styles.preview}>{preview}</Column>}
       <KeyboardAwareScrollView
         bottomOffset={FOCUSED_INPUT_CLEARANCE}
         keyboardShouldPersistTaps="handled"
+        stickyHeaderIndices={preview && !isKeyboardVisible ? [0] : []}
         style={layoutStyles.fill}
       >
+        {preview && (
+          <Column style={[styles.preview, { backgroundColor: colors.background }]}>
+            {preview}
+          </Column>
+        )}
         <Column gap="lg" style={styles.fields}>
           {children}
         </Column>

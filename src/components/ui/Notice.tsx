@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 
 import { RADII, SPACING, type AccentName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -16,6 +17,12 @@ interface NoticeProps {
 export function Notice({ message, accent = 'primary', icon }: NoticeProps) {
   const { colors } = useTheme();
   const isError = accent === 'danger';
+
+  // iOS does not implement aria-live.
+  useEffect(() => {
+    if (isError && Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [isError, message]);
+
   return (
     <Row
       accessible

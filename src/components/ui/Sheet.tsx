@@ -1,18 +1,10 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII, SPACING, TRANSITION_DURATION_MS } from '../../constants/theme';
+import { useHardwareBackPress } from '../../hooks/useHardwareBackPress';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
 import { layoutStyles, Row } from './layout';
@@ -49,16 +41,7 @@ function SheetPanel({ title, children, footer, onClose }: SheetProps) {
     progress.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
   }, [progress]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  useHardwareBackPress(onClose);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({
