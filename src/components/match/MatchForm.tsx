@@ -123,7 +123,7 @@ export function MatchForm({ session }: { session: SessionWithLocation }) {
       <RowGroup>
         <SwitchRow
           title="Later start"
-          subtitle="Set up now, count down from the all-in"
+          subtitle="Count down from the all-in"
           value={values.matchStartAt !== null}
           onChange={setHasOwnStart}
         />

@@ -106,7 +106,7 @@ export function RodSheet({
           aria-label={`Change rig: ${rig?.rigName ?? 'none'}`}
           title={rig?.rigName ?? 'Choose a rig'}
           subtitle={rig && describeRigEntry(rig, null, unitSettings)}
-          numberOfLines={1}
+          numberOfLines={2}
           leading={<IconTile icon="hook" />}
           trailing={rig ? CHANGE_LABEL : undefined}
           onPress={() => openEntryForm('rig', formParameters)}
@@ -115,7 +115,7 @@ export function RodSheet({
           aria-label={`Change bait: ${bait?.bait ?? 'none'}`}
           title={bait?.bait ?? 'Choose a bait'}
           subtitle={bait && joinParts([bait.size, bait.flavour])}
-          numberOfLines={1}
+          numberOfLines={2}
           leading={<IconTile icon="circle-double" />}
           trailing={bait ? CHANGE_LABEL : undefined}
           onPress={() => openEntryForm('bait', formParameters)}
