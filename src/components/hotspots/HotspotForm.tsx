@@ -118,10 +118,11 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
         control={control}
         name="label"
         label="Label"
+        placeholder="Name this spot"
         suggestions={COMMON_LABELS.map((label) => makeLabelUnique(label, otherHotspots))}
         onValueChange={() => setIsLabelSuggested(false)}
       />
-      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} isScrollable />
+      <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} />
       <MoreDetails isInitiallyExpanded={Boolean(landmark || rodClipWraps || spodClipWraps || note)}>
         <TextField
           control={control}
