@@ -8,7 +8,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
-interface CatchPhotoProps extends Pick<ImageProps, 'contentFit' | 'allowDownscaling' | 'onLoad'> {
+interface CatchPhotoProps extends Pick<ImageProps, 'contentFit' | 'onLoad'> {
   photoPath: string;
   /** The accessibility label. */
   label: string;

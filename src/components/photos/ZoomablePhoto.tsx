@@ -10,9 +10,13 @@ import { IDENTITY_ZOOM } from '../../domain/map/zoom';
 import { constrainPhoto, zoomPhoto } from '../../domain/session/photoZoom';
 import { useTheme } from '../../hooks/useTheme';
 import { CatchPhoto } from '../catches/CatchPhoto';
-import { layoutStyles } from '../ui/layout';
 
 const DOUBLE_TAP_SCALE = 3;
+/**
+ * expo-image decodes at the size of its view, so a larger view, scaled down, keeps a zoom sharp.
+ * Decoding at full size would exceed Android's bitmap limit for a photo over about 26 megapixels.
+ */
+const OVERSAMPLING_FACTOR = 2;
 const MIN_SWIPE_DISTANCE = 64;
 const TIMING_CONFIG = { duration: TRANSITION_DURATION_MS };
 
@@ -78,9 +82,8 @@ export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhot
             photoPath={photoPath}
             label={label}
             contentFit="contain"
-            allowDownscaling={false}
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={[layoutStyles.fill, { backgroundColor: colors.background }]}
+            style={[styles.photo, { backgroundColor: colors.background }]}
           />
         </Animated.View>
       </View>
@@ -90,5 +93,10 @@ export function ZoomablePhoto({ photoPath, label, frame, onSwipe }: ZoomablePhot
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
-  content: { flex: 1, pointerEvents: 'none' },
+  content: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  photo: {
+    width: `${100 * OVERSAMPLING_FACTOR}%`,
+    height: `${100 * OVERSAMPLING_FACTOR}%`,
+    transform: [{ scale: 1 / OVERSAMPLING_FACTOR }],
+  },
 });
