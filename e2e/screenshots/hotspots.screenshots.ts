@@ -30,6 +30,7 @@ function createCrowdedDiary() {
   for (let index = 1; index < 20; index++) {
     addRow('hotspots', {
       swimId: SWIM_ID,
+      id: `spot-${index}`,
       label: `Spot ${index}`,
       type: HOTSPOT_TYPES[index % HOTSPOT_TYPES.length],
       angleDeg: 15 * (index % 7) - 45,

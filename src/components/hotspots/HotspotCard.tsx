@@ -10,6 +10,7 @@ import type { Hotspot } from '../../domain/hotspots/hotspot';
 import type { Swim } from '../../domain/venues/swim';
 import { useConfirmation } from '../../hooks/useConfirmation';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
+import { useHardwareBackPress } from '../../hooks/useHardwareBackPress';
 import { useTheme } from '../../hooks/useTheme';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
 import { getHotspotRecord } from '../../services/database/hotspotRepository';
@@ -44,6 +45,7 @@ export function HotspotCard({ hotspot, swim, bed, collapsedHeight, onClose }: Ho
     hotspot.landmark || hotspot.note || record.lastFishedAt || bed.bottom,
   );
   const minHeight = collapsedHeight + insets.bottom;
+  useHardwareBackPress(onClose);
 
   function confirmDelete() {
     requestConfirmation({

@@ -46,8 +46,6 @@ export function HotspotList({
         />
       </View>
       <FlatList
-        // A list keeps its measurements when its orientation changes.
-        key={String(isCarousel)}
         data={hotspots}
         horizontal={isCarousel}
         showsHorizontalScrollIndicator={false}
