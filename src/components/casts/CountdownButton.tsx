@@ -1,5 +1,6 @@
-import { useEffect, useRef, useState } from 'react';
-import { Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { getSinkDurationSeconds } from '../../domain/readings/countdown';
@@ -13,8 +14,8 @@ import { Text } from '../ui/Text';
 
 const LABEL = 'Hold from splash to landing';
 const DISPLAY_INTERVAL_MS = 100;
-/** The press continues while the touch is within this distance of the button. */
-const PRESS_RETENTION_OFFSET = 200;
+/** The hold continues while the touch is within this distance of where it began. */
+const MAX_TOUCH_DISTANCE = 200;
 
 interface CountdownButtonProps {
   /** The last measured sink duration, in seconds. */
@@ -27,63 +28,72 @@ interface CountdownButtonProps {
 export function CountdownButton({ value, style, onChange }: CountdownButtonProps) {
   const { colors } = useTheme();
   const { clock } = useServices();
-  const startMsRef = useRef(0);
+  const [startMs, setStartMs] = useState<number | null>(null);
   const [elapsedMs, setElapsedMs] = useState(0);
-  const [isHeld, setIsHeld] = useState(false);
+  const isHeld = startMs !== null;
   const shownSeconds = isHeld ? elapsedMs / MS_PER_SECOND : value;
   const foreground = isHeld ? 'onPrimary' : 'text';
 
   useEffect(() => {
-    if (!isHeld) return;
+    if (startMs === null) return;
     const intervalId = setInterval(
-      () => setElapsedMs(clock.getTimeMs() - startMsRef.current),
+      () => setElapsedMs(clock.getTimeMs() - startMs),
       DISPLAY_INTERVAL_MS,
     );
     return () => clearInterval(intervalId);
-  }, [isHeld, clock]);
+  }, [startMs, clock]);
 
   function startTiming() {
-    startMsRef.current = clock.getTimeMs();
+    setStartMs(clock.getTimeMs());
     setElapsedMs(0);
-    setIsHeld(true);
     playStepHaptic();
   }
 
-  function stopTiming() {
-    const sinkDurationSeconds = getSinkDurationSeconds(clock.getTimeMs() - startMsRef.current);
-    setIsHeld(false);
-    if (sinkDurationSeconds === null) return;
+  /** `holdDurationMs` is measured natively, so a busy JavaScript thread does not alter it. */
+  function stopTiming(holdDurationMs: number, isReleased: boolean) {
+    const sinkDurationSeconds = getSinkDurationSeconds(holdDurationMs);
+    setStartMs(null);
+    if (!isReleased || sinkDurationSeconds === null) return;
     playStepHaptic();
     onChange(sinkDurationSeconds);
   }
 
+  // Pressable's onPressOut cannot distinguish a release from a touch that a scroll has cancelled.
+  const holdGesture = Gesture.LongPress()
+    .runOnJS(true)
+    .withTestId('countdown-hold')
+    .minDuration(0)
+    .maxDistance(MAX_TOUCH_DISTANCE)
+    .shouldCancelWhenOutside(false)
+    .onStart(startTiming)
+    .onEnd((event, isReleased) => stopTiming(event.duration, isReleased));
+
   return (
-    <Pressable
-      role="button"
-      aria-label={LABEL}
-      cancelable={false}
-      pressRetentionOffset={PRESS_RETENTION_OFFSET}
-      onPressIn={startTiming}
-      onPressOut={stopTiming}
-      style={[
-        styles.button,
-        {
-          backgroundColor: isHeld ? colors.primary : colors.primaryTint,
-          borderColor: colors.primary,
-        },
-        style,
-      ]}
-    >
-      <Icon name="timer-outline" size={SIZES.iconLarge} color={isHeld ? foreground : 'primary'} />
-      <Text variant="bodyStrong" color={foreground} selectable={false} style={layoutStyles.fill}>
-        {isHeld ? 'Let go when it lands' : LABEL}
-      </Text>
-      {shownSeconds !== null && (
-        <Text variant="stat" color={foreground} selectable={false}>
-          {`${shownSeconds.toFixed(1)} s`}
+    <GestureDetector gesture={holdGesture}>
+      <View
+        accessible
+        role="button"
+        aria-label={LABEL}
+        style={[
+          styles.button,
+          {
+            backgroundColor: isHeld ? colors.primary : colors.primaryTint,
+            borderColor: colors.primary,
+          },
+          style,
+        ]}
+      >
+        <Icon name="timer-outline" size={SIZES.iconLarge} color={isHeld ? foreground : 'primary'} />
+        <Text variant="bodyStrong" color={foreground} style={layoutStyles.fill}>
+          {isHeld ? 'Let go when it lands' : LABEL}
         </Text>
-      )}
-    </Pressable>
+        {shownSeconds !== null && (
+          <Text variant="stat" color={foreground}>
+            {`${shownSeconds.toFixed(1)} s`}
+          </Text>
+        )}
+      </View>
+    </GestureDetector>
   );
 }
 
