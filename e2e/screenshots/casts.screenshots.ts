@@ -4,7 +4,7 @@ import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
 import { MAX_READINGS_PER_SWIM } from '../../src/domain/readings/reading';
 import { holdCountdown, logCast, setStepper } from '../flows/castFlows';
 import { captureScreen, openScreen } from '../support/captureScreen';
-import { enterText, fillDisk, getButton, pressButton, selectOption } from '../support/preview';
+import { enterText, fillDisk, getButton, pressButton } from '../support/preview';
 
 const CREATED_AT = '2025-10-12T06:00:00+01:00';
 

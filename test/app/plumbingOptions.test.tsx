@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { addMilliseconds } from '../../src/domain/time/timestamp';
 import { getSettings } from '../../src/services/database/settingsRepository';
 import { enterText, pressButton, selectOption } from '../support/interactions';
 import { listRows } from '../support/listRows';
@@ -14,11 +15,12 @@ async function selectCastOption(name) {
   await selectOption(name);
 }
 
-function holdCountdown(clock, durationMs) {
-  const button = screen.getByRole('button', { name: 'Hold from splash to landing' });
-  fireEvent(button, 'pressIn');
-  clock.setTimestamp(addMilliseconds(clock.getTimestamp(), durationMs));
-  fireEvent(button, 'pressOut');
+async function holdCountdown(durationMs, finalState = State.END) {
+  const events = [State.BEGAN, State.ACTIVE, finalState].map((state) => ({
+    state,
+    duration: durationMs,
+  }));
+  await act(async () => fireGestureHandler(getByGestureTestId('countdown-hold'), events));
 }
 
 describe('advance', () => {
@@ -42,6 +44,13 @@ describe('distance mode', () => {
     expect(listRows(database, 'swims')).toMatchObject([{ distanceMode: 'length' }]);
   });
 
+  it('shows the hint at a maximum distance that is displayed rounded', async () => {
+    const swim = { distanceMode: 'length', wrapLengthM: 3.0504 };
+    renderCastEntry({ swim, readings: [{ wraps: 59.5 }] });
+    await pressStepper('Distance', 4);
+    expect(screen.getByText('Maximum distance')).toBeOnTheScreen();
+  });
+
   it('stores 30.5 m as wraps', async () => {
     const { database } = renderCastEntry({ swim: { distanceMode: 'length', wrapLengthM: 2 } });
     await pressStepper('Distance', 1);
@@ -59,10 +68,10 @@ describe('calibration', () => {
   });
 
   it('derives the sink rate from a known depth and a timed cast', async () => {
-    const { database, clock } = renderCastEntry();
+    const { database } = renderCastEntry();
     await selectCastOption('Count-down');
     await enterText('Known depth', '2,5');
-    await act(async () => holdCountdown(clock, 2000));
+    await holdCountdown(2000);
     await pressButton('Save');
     expect(getSettings(database)).toMatchObject({
       depthEntryMode: 'countdown',
@@ -86,9 +95,9 @@ describe('calibration', () => {
   });
 
   it('rejects a calibration outside the range of sink rates', async () => {
-    const { database, clock } = renderCastEntry();
+    const { database } = renderCastEntry();
     await selectCastOption('Count-down');
-    holdCountdown(clock, 1000);
+    await holdCountdown(1000);
     await enterText('Known depth', '8');
     await pressButton('Save');
     expect(screen.getByText('8 m/s is over the maximum of 5 m/s')).toBeOnTheScreen();
@@ -97,24 +106,33 @@ describe('calibration', () => {
 });
 
 describe('count-down', () => {
-  it('converts the hold to an approximate depth', () => {
-    holdCountdown(renderCastEntry(CALIBRATED).clock, 3000);
+  it('converts the hold to an approximate depth', async () => {
+    renderCastEntry(CALIBRATED);
+    await holdCountdown(3000);
     expect(getStepperText('Depth')).toBe('≈ 4.5 m');
   });
 
-  it('ignores a tap', () => {
-    holdCountdown(renderCastEntry(CALIBRATED).clock, 0);
+  it('ignores a cancelled hold', async () => {
+    renderCastEntry(CALIBRATED);
+    await holdCountdown(3000, State.CANCELLED);
     expect(getStepperText('Depth')).toBe('2.0 m');
   });
 
-  it('shows the hint when the depth is clamped', () => {
-    holdCountdown(renderCastEntry(CALIBRATED).clock, 25_000);
+  it('ignores a tap', async () => {
+    renderCastEntry(CALIBRATED);
+    await holdCountdown(0);
+    expect(getStepperText('Depth')).toBe('2.0 m');
+  });
+
+  it('shows the hint when the depth is clamped', async () => {
+    renderCastEntry(CALIBRATED);
+    await holdCountdown(25_000);
     expect(screen.getByText('Maximum depth')).toBeOnTheScreen();
   });
 
   it('keeps sinkDurationSeconds with an adjusted depth', async () => {
-    const { database, clock } = renderCastEntry(CALIBRATED);
-    holdCountdown(clock, 3000);
+    const { database } = renderCastEntry(CALIBRATED);
+    await holdCountdown(3000);
     await pressStepper('Depth', -1);
     await pressButton('Save & next');
     expect(listRows(database, 'readings')).toMatchObject([{ depthM: 4.4, sinkDurationSeconds: 3 }]);

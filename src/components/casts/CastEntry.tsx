@@ -41,7 +41,12 @@ export function CastEntry({ swim }: { swim: Swim }) {
       }
     >
       <View style={layoutStyles.fill}>
-        <CastPreview swim={swim} angleDeg={draft.angleDeg} wraps={draft.wraps} />
+        <CastPreview
+          swim={swim}
+          lastReadingId={lastReading?.id}
+          angleDeg={draft.angleDeg}
+          wraps={draft.wraps}
+        />
         {redoCount > 0 && (
           <Button
             label={redoCount === 1 ? 'Redo' : `Redo (${redoCount})`}

@@ -1,4 +1,4 @@
-import { useCallback, type ReactNode } from 'react';
+import { memo, useCallback, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,11 @@ import type { CastDraft } from './useCastEntry';
 const SIX_ROW_PANEL_HEIGHT = 6 * (SIZES.largeTouchTarget + SPACING.sm);
 const LIMIT_LABELS = { min: 'Minimum', max: 'Maximum' };
 
+// A step renders only its own stepper.
+const MemoizedDirectionStepper = memo(DirectionStepper);
+const MemoizedDistanceStepper = memo(DistanceStepper);
+const MemoizedDepthStepper = memo(DepthStepper);
+
 interface CastPanelProps {
   swim: Swim;
   draft: CastDraft;
@@ -37,31 +42,37 @@ export function CastPanel({ swim, draft, onChange, children }: CastPanelProps) {
   const gap = useIsCompactWindow() ? 'xs' : 'sm';
   const availableHeight = useWindowDimensions().height / 2 - useSafeAreaInsets().bottom;
   const changeBottom = useCallback((bottom: BottomType) => onChange({ bottom }), [onChange]);
+  const changeDirection = useCallback((angleDeg: number) => onChange({ angleDeg }), [onChange]);
+  const changeDistance = useCallback(
+    (wraps: number) => onChange({ wraps, distanceLimit: null }),
+    [onChange],
+  );
 
-  function changeDepth(depthM: number) {
-    // An adjusted count-down stays approximate; a depth stepped in float mode is measured.
-    const sinkDurationSeconds = isCountdown ? draft.sinkDurationSeconds : null;
-    onChange({ depthM, sinkDurationSeconds, depthLimit: null });
-  }
+  // An adjusted count-down stays approximate; a depth stepped in float mode is measured.
+  const sinkDurationSeconds = isCountdown ? draft.sinkDurationSeconds : null;
+  const changeDepth = useCallback(
+    (depthM: number) => onChange({ depthM, sinkDurationSeconds, depthLimit: null }),
+    [onChange, sinkDurationSeconds],
+  );
 
   return (
     <Column gap={gap} style={[styles.panel, { borderColor: colors.border }]}>
-      <DirectionStepper
+      <MemoizedDirectionStepper
         value={draft.angleDeg}
         step={CAST_ANGLE_STEP_DEG}
-        onChange={(angleDeg) => onChange({ angleDeg })}
+        onChange={changeDirection}
       />
-      <DistanceStepper
+      <MemoizedDistanceStepper
         swim={swim}
         value={draft.wraps}
         stepWraps={CAST_DISTANCE_STEP_WRAPS}
         hint={draft.distanceLimit && `${LIMIT_LABELS[draft.distanceLimit]} distance`}
-        onChange={(wraps) => onChange({ wraps, distanceLimit: null })}
+        onChange={changeDistance}
       />
       {isCountdown && (
         <CountdownControl sinkDurationSeconds={draft.sinkDurationSeconds} onChange={onChange} />
       )}
-      <DepthStepper
+      <MemoizedDepthStepper
         value={draft.depthM}
         isApproximate={draft.sinkDurationSeconds !== null}
         hint={draft.depthLimit && `${LIMIT_LABELS[draft.depthLimit]} depth`}

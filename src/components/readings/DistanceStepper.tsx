@@ -1,7 +1,11 @@
 import { formatWrapsMagnitude } from '../../domain/geometry/formatPosition';
 import { WRAPS_RANGE } from '../../domain/geometry/position';
 import type { Range } from '../../domain/numbers/range';
-import { getDistanceStepScale, type SwimMeasurement } from '../../domain/readings/stepScales';
+import {
+  getDistanceStepScale,
+  snapToDisplayedStep,
+  type SwimMeasurement,
+} from '../../domain/readings/stepScales';
 import { formatLength, formatLengthMagnitude } from '../../domain/units/formatLength';
 import { useSetting } from '../../hooks/useSetting';
 import { Stepper, type StepperProps } from '../ui/Stepper';
@@ -16,25 +20,28 @@ interface DistanceStepperProps extends Pick<StepperProps, 'value' | 'hint' | 'on
 /** `value` and `range` are in wraps, whatever `swim.distanceMode` displays. */
 export function DistanceStepper({
   swim,
+  value,
   stepWraps,
   label = 'Distance',
   range = WRAPS_RANGE,
   ...props
 }: DistanceStepperProps) {
   const lengthUnit = useSetting('lengthUnit');
-  const distanceM = props.value * swim.wrapLengthM;
+  const distanceM = value * swim.wrapLengthM;
   const texts =
     swim.distanceMode === 'wraps'
       ? {
-          valueText: formatWrapsMagnitude(props.value),
-          unitText: `${props.value === 1 ? 'wrap' : 'wraps'} · ${formatLength(distanceM, lengthUnit)}`,
+          valueText: formatWrapsMagnitude(value),
+          unitText: `${value === 1 ? 'wrap' : 'wraps'} · ${formatLength(distanceM, lengthUnit)}`,
         }
       : { valueText: formatLengthMagnitude(distanceM, lengthUnit), unitText: lengthUnit };
+  const scale = getDistanceStepScale(swim, lengthUnit, stepWraps);
   return (
     <Stepper
       {...props}
       {...texts}
-      {...getDistanceStepScale(swim, lengthUnit, stepWraps)}
+      {...scale}
+      value={snapToDisplayedStep(value, Number(texts.valueText), scale, range)}
       label={label}
       range={range}
       isMirrored={useSetting('isLeftHanded')}

@@ -12,11 +12,12 @@ import { Text } from '../ui/Text';
 
 export function ReadingPositionCard({ swim, position }: { swim: Swim; position: PolarPosition }) {
   const lengthUnit = useSetting('lengthUnit');
+  const distanceText = formatLength(position.wraps * swim.wrapLengthM, lengthUnit);
   return (
     <Card>
       <Row style={styles.row}>
-        <View accessible>
-          <Text variant="stat">{formatLength(position.wraps * swim.wrapLengthM, lengthUnit)}</Text>
+        <View accessible role="group" aria-label={`${distanceText} from the swim`}>
+          <Text variant="stat">{distanceText}</Text>
           <Text variant="secondary" color="textMuted">
             from the swim
           </Text>
