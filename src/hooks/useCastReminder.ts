@@ -1,15 +1,13 @@
 import { useEffect } from 'react';
-import { AppState, Vibration } from 'react-native';
+import { AppState } from 'react-native';
 
 import { getRecastDueMs } from '../domain/feeder/getRecastDueMs';
+import { createVibrationTimer } from '../services/createVibrationTimer';
 import { getRodEventTimeline } from '../services/database/rodRepository';
 import { useActiveSession } from './useActiveSession';
 import { useServices } from './useServices';
 import { useSetting } from './useSetting';
 import { useStores } from './useStores';
-
-/** A haptic tick is too weak to notice on a side tray. iOS uses its own fixed duration. */
-const VIBRATION_DURATION_MS = 700;
 
 /**
  * Vibrates once, `castIntervalMinutes` after the latest cast of an active feeder session.
@@ -23,22 +21,21 @@ export function useCastReminder(): void {
 
   useEffect(() => {
     if (session?.discipline !== 'feeder' || intervalMinutes === null) return;
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    const { scheduleVibration, cancelVibration } = createVibrationTimer();
 
-    const scheduleVibration = () => {
-      clearTimeout(timeoutId);
+    const updateTimer = () => {
       const dueMs = getRecastDueMs(getRodEventTimeline(database, session.id), intervalMinutes);
       const nowMs = clock.getTimeMs();
-      if (dueMs === null || dueMs <= nowMs) return;
-      timeoutId = setTimeout(() => Vibration.vibrate(VIBRATION_DURATION_MS), dueMs - nowMs);
+      if (dueMs === null || dueMs <= nowMs) cancelVibration();
+      else scheduleVibration(dueMs - nowMs);
     };
 
-    scheduleVibration();
-    const unsubscribeFromWrites = revisionStore.subscribe(scheduleVibration);
+    updateTimer();
+    const unsubscribeFromWrites = revisionStore.subscribe(updateTimer);
     // A timeout does not advance while the device sleeps.
-    const appStateSubscription = AppState.addEventListener('change', scheduleVibration);
+    const appStateSubscription = AppState.addEventListener('change', updateTimer);
     return () => {
-      clearTimeout(timeoutId);
+      cancelVibration();
       unsubscribeFromWrites();
       appStateSubscription.remove();
     };

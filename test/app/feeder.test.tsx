@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
@@ -8,6 +9,8 @@ import { advanceTimers, pressButton, selectOption } from '../support/interaction
 import { listRows } from '../support/listRows';
 import { renderApp } from '../support/renderApp';
 import { getTestTimestamp } from '../support/testTimes';
+
+jest.mock('expo-keep-awake');
 
 let services;
 let database;
@@ -113,6 +116,8 @@ describe('cast reminder', () => {
   // The vibration is due one minute after TEST_NOW.
   beforeEach(async () => {
     vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation().mockClear();
+    activateKeepAwakeAsync.mockClear().mockResolvedValue();
+    deactivateKeepAwake.mockClear().mockResolvedValue();
     renderApp(services, '/session');
     await pressButton('Recast reminder: Off');
     await selectOption('3 min');
@@ -150,6 +155,14 @@ describe('cast reminder', () => {
     await pressButton('Weather');
     await advanceSeconds(60);
     expect(vibrate).toHaveBeenCalledTimes(1);
+  });
+
+  it('holds one wake lock until the vibration', async () => {
+    await pressButton('Tally Bream: 0');
+    expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+    expect(deactivateKeepAwake).not.toHaveBeenCalled();
+    await advanceSeconds(60);
+    expect(deactivateKeepAwake).toHaveBeenCalledTimes(1);
   });
 
   it('does not vibrate once it is turned off', async () => {

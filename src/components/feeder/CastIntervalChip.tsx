@@ -29,7 +29,8 @@ export function CastIntervalChip() {
       {isSheetOpen && (
         <Sheet title="Recast reminder" onClose={() => setIsSheetOpen(false)}>
           <Text color="textMuted">
-            The phone vibrates once, this long after each cast, while Markerline is open.
+            The phone vibrates once, this long after each cast, while Markerline is open. The screen
+            stays on until then.
           </Text>
           <ChipRow role="radiogroup" aria-label="Time between casts">
             {INTERVALS_MINUTES.map((castIntervalMinutes) => (
