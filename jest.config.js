@@ -10,11 +10,12 @@ const NATIVE_TEST_DIRECTORIES = ['app', 'components', 'hooks', 'services/device'
   (directory) => `<rootDir>/test/${directory}/`,
 );
 
-function createPlatformProject(platform) {
+function createPlatformProject(platform, otherPlatform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
+    testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
     transform: { '\\.mjs$': 'babel-jest' },
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
     transformIgnorePatterns,
@@ -33,7 +34,7 @@ module.exports = {
       testPathIgnorePatterns: NATIVE_TEST_DIRECTORIES,
       transformIgnorePatterns,
     },
-    createPlatformProject('ios'),
-    createPlatformProject('android'),
+    createPlatformProject('ios', 'android'),
+    createPlatformProject('android', 'ios'),
   ],
 };
