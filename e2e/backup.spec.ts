@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 
 import { createTruncatedArchive } from '../test/support/backupArchives';
 import { createSampleSeed } from '../test/support/createSampleSeed';
-import { pickArchive } from './support/backup';
+import { pickArchive } from './support/pickArchive';
 import {
   getButton,
   getVisibleText,

@@ -16,7 +16,13 @@ import {
   holdCountdown,
   logCast,
 } from './flows/castFlows';
-import { getButton, getVisibleText, openPreview, pressButton } from './support/preview';
+import {
+  getButton,
+  getVisibleText,
+  openPreview,
+  PHONE_VIEWPORTS,
+  pressButton,
+} from './support/preview';
 
 const EMPTY_SWIM_URL = '/swims/reed-bay/casts?demo';
 
@@ -83,10 +89,7 @@ test('the left-handed layout puts the step and save buttons on the left', async 
   }
 });
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-]) {
+for (const viewport of PHONE_VIEWPORTS) {
   test(`the controls fit the lower half at ${viewport.width}×${viewport.height}`, async ({
     page,
   }) => {

@@ -4,6 +4,7 @@ import {
   enterText,
   getVisibleText,
   openPreview,
+  PHONE_VIEWPORTS,
   pressButton,
   selectOption,
 } from './support/preview';
@@ -79,10 +80,7 @@ test('edits and deletes a hotspot from its pin', async ({ page }) => {
   await expect(page.getByTestId('hotspot-card')).toHaveCount(0);
 });
 
-for (const viewport of [
-  { width: 360, height: 640 },
-  { width: 390, height: 844 },
-]) {
+for (const viewport of PHONE_VIEWPORTS) {
   test(`opens a card without resizing or covering the map at ${viewport.width}×${viewport.height}`, async ({
     page,
   }) => {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { captureStableImage, countColoredPixels } from './support/canvasImages';
+import { pinchScreen } from './support/pinchScreen';
 import { getVisibleText, openPreview, pressButton, selectOption } from './support/preview';
 
 const MAP_URL = '/swims/peg-4?demo=idle';
@@ -45,14 +46,7 @@ test('Reset view restores the initial 3D image', async ({ page }) => {
 test('a pinch enlarges the 3D relief', async ({ page }) => {
   const { canvas } = await openRelief(page);
   const initialPixelCount = await countColoredPixels(canvas);
-  const devTools = await page.context().newCDPSession(page);
-  for (const offset of [20, 30, 45, 60, 80, 100]) {
-    await devTools.send('Input.dispatchTouchEvent', {
-      type: offset === 20 ? 'touchStart' : 'touchMove',
-      touchPoints: [195 - offset, 195 + offset].map((x, id) => ({ id, x, y: 320 })),
-    });
-  }
-  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await pinchScreen(page, { x: 195, y: 320 }, [20, 30, 45, 60, 80, 100]);
   await expect.poll(() => countColoredPixels(canvas)).toBeGreaterThan(1.5 * initialPixelCount);
 });
 

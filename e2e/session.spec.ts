@@ -8,6 +8,7 @@ import {
   openSessionMenuItem,
   startSession,
 } from './flows/sessionFlows';
+import { pinchScreen } from './support/pinchScreen';
 import {
   enterText,
   getButton,
@@ -118,14 +119,7 @@ test.describe('the photo viewer', () => {
   });
 
   test('zooms on a pinch', async ({ page }) => {
-    const devTools = await page.context().newCDPSession(page);
-    for (const distance of [20, 40, 60, 90, 120, 150]) {
-      await devTools.send('Input.dispatchTouchEvent', {
-        type: distance === 20 ? 'touchStart' : 'touchMove',
-        touchPoints: [-distance, distance].map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
-      });
-    }
-    await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await pinchScreen(page, { x: 195, y: 400 }, [20, 40, 60, 90, 120, 150]);
     await expect.poll(() => getPhotoWidth(page)).toBeGreaterThan(1.5 * 390);
   });
 

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import { createRandom } from '../../dev/demo/createRandom';
-import { drawCatchPhoto } from '../../dev/demo/drawCatchPhoto';
+import { CAMERA_DENIED_MESSAGE } from '../../test/support/expectedMessages';
+import { createPhotoFile } from '../support/createPhotoFile';
 import {
   enterText,
   getButton,
@@ -9,9 +9,6 @@ import {
   pressButton,
   selectOption,
 } from '../support/preview';
-
-const CAMERA_DENIED_MESSAGE =
-  'Camera access is off — choose from gallery or enable it in system settings';
 
 /** A figure of the session's hero, such as "Fish: 3". */
 export function getStat(page: Page, name: string) {
@@ -54,8 +51,7 @@ export async function logCatchWithCameraDenied(page: Page) {
 
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Gallery');
-  const buffer = Buffer.from(drawCatchPhoto(createRandom(1)));
-  await (await fileChooser).setFiles({ name: 'carp.svg', mimeType: 'image/svg+xml', buffer });
+  await (await fileChooser).setFiles(createPhotoFile());
   await expect(page.getByRole('img', { name: 'Photo of this catch' })).toBeVisible();
   await expect(page.getByRole('switch', { name: 'Released' })).toBeChecked();
   await pressButton(page, 'Save');

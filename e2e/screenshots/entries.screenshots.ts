@@ -1,10 +1,16 @@
-import { test, type Locator, type Page } from '@playwright/test';
+import { test, type Page } from '@playwright/test';
 
 import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
-import { createRandom } from '../../dev/demo/createRandom';
-import { drawCatchPhoto } from '../../dev/demo/drawCatchPhoto';
 import { captureScreen, openScreen } from '../support/captureScreen';
-import { enterText, fillDisk, getButton, pressButton, selectOption } from '../support/preview';
+import { createPhotoFile } from '../support/createPhotoFile';
+import {
+  enterText,
+  fillDisk,
+  getButton,
+  pressButton,
+  scrollToTop,
+  selectOption,
+} from '../support/preview';
 
 const ACTIVE_SESSION_QUERY = 'demo&sessionId=sessions-14';
 
@@ -51,10 +57,6 @@ function createLongTextDiary() {
   return diary;
 }
 
-async function scrollToTop(locator: Locator) {
-  await locator.evaluate((element) => element.scrollIntoView());
-}
-
 async function captureFormEnd(page: Page, name: string) {
   await scrollToTop(page.getByText('Time', { exact: true }));
   await captureScreen(page, name);
@@ -70,11 +72,7 @@ test('new catch', async ({ page }) => {
     pressButton(page, 'Gallery'),
   ]);
   await captureScreen(page, 'catch-picking');
-  await fileChooser.setFiles({
-    name: 'carp.svg',
-    mimeType: 'image/svg+xml',
-    buffer: Buffer.from(drawCatchPhoto(createRandom(1))),
-  });
+  await fileChooser.setFiles(createPhotoFile());
   await getButton(page, 'Remove photo').waitFor();
   await captureScreen(page, 'catch-photo');
   await captureFormEnd(page, 'catch-setup');

@@ -4,7 +4,14 @@ import { createDenseSurvey } from '../../dev/demo/createDenseSurvey';
 import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
 import { HOTSPOT_TYPES } from '../../src/domain/hotspots/hotspot';
 import { captureScreen, openScreen } from '../support/captureScreen';
-import { enterText, fillDisk, getVisibleText, pressButton, selectOption } from '../support/preview';
+import {
+  enterText,
+  fillDisk,
+  getVisibleText,
+  pressButton,
+  scrollToTop,
+  selectOption,
+} from '../support/preview';
 
 const CREATED_AT = '2026-06-01T09:00:00+01:00';
 /** The demo's empty swim. */
@@ -129,7 +136,7 @@ test('invalid hotspot form', async ({ page }) => {
 test('hotspot form details', async ({ page }) => {
   await openScreen(page, '/hotspots/gravel-bar?demo=idle');
   await selectOption(page, 'Rod clip: + depth ÷ 3');
-  await getVisibleText(page, 'Rod clip').evaluate((element) => element.scrollIntoView());
+  await scrollToTop(getVisibleText(page, 'Rod clip'));
   await captureScreen(page, 'hotspot-form-details');
 });
 

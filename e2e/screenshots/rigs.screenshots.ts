@@ -6,7 +6,14 @@ import { getPatternComponents } from '../../src/domain/rigs/getPatternComponents
 import { RIG_PATTERNS } from '../../src/domain/rigs/rigComponents';
 import type { RigTemplate } from '../../src/domain/rigs/rigTemplate';
 import { captureScreen, openScreen } from '../support/captureScreen';
-import { enterText, fillDisk, getVisibleText, pressButton, selectOption } from '../support/preview';
+import {
+  enterText,
+  fillDisk,
+  getVisibleText,
+  pressButton,
+  scrollToTop,
+  selectOption,
+} from '../support/preview';
 
 const LONG_TEXT =
   'Hand-sharpened extra strong wide gape with a beaked point and a matt grey finish';
@@ -33,9 +40,7 @@ function createDiary(templates: Partial<RigTemplate>[]) {
 }
 
 async function scrollToText(page: Page, text: string) {
-  await getVisibleText(page, text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
+  await scrollToTop(getVisibleText(page, text).last());
 }
 
 test('empty rig box, patterns and a new rig', async ({ page }) => {

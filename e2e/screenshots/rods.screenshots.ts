@@ -2,6 +2,7 @@ import { test } from '@playwright/test';
 
 import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
 import { systemClock } from '../../src/services/Clock';
+import { startSession } from '../flows/sessionFlows';
 import { captureScreen, openScreen } from '../support/captureScreen';
 import { enterText, fillDisk, pressButton, selectOption } from '../support/preview';
 
@@ -68,8 +69,7 @@ test('no rods', async ({ page }) => {
 
 test('same as last time', async ({ page }) => {
   await openScreen(page, '/session?demo=idle');
-  await pressButton(page, 'Start session');
-  await pressButton(page, 'Peg 4, North Lake');
+  await startSession(page, 'Peg 4, North Lake');
   await captureScreen(page, 'rods-last-time');
 });
 

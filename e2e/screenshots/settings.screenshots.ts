@@ -7,8 +7,8 @@ import {
   zipFiles,
 } from '../../test/support/backupArchives';
 import { createSampleSeed } from '../../test/support/createSampleSeed';
-import { pickArchive } from '../support/backup';
 import { captureScreen, openScreen } from '../support/captureScreen';
+import { pickArchive } from '../support/pickArchive';
 import { enterText, fillDisk, getVisibleText, pressButton } from '../support/preview';
 
 const DOCUMENT = { ...createSampleDocument(), settings: { appearance: 'system' } };

@@ -1,6 +1,11 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import type { DiarySeed } from '../../dev/demo/DiarySeed';
+
+export const PHONE_VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 390, height: 844 },
+];
 
 /** Opens `url` on an in-memory diary. `seed` is loaded on top of any `?demo` in the URL. */
 export async function openPreview(page: Page, url = '/', seed: DiarySeed = {}) {
@@ -42,6 +47,10 @@ export async function pickDateTime(page: Page, label: string, wallClockTime: str
   await pressButton(page, rowName);
   await page.getByLabel(`${label} picker`).fill(wallClockTime);
   await pressButton(page, rowName);
+}
+
+export async function scrollToTop(locator: Locator) {
+  await locator.evaluate((element) => element.scrollIntoView());
 }
 
 export async function fillDisk(page: Page) {

@@ -1,8 +1,4 @@
-import type { WeatherEntry } from '../domain/entries/weatherEntry';
-
-export type WindDirection = NonNullable<WeatherEntry['windDir']>;
-export type SkyCondition = NonNullable<WeatherEntry['sky']>;
-type WindStrength = NonNullable<WeatherEntry['windStrength']>;
+import type { SkyCondition, WindDirection, WindStrength } from '../domain/entries/weatherEntry';
 
 export const WIND_DIRECTION_LABELS: Record<WindDirection, string> = {
   N: 'North',

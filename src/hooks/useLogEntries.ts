@@ -1,9 +1,7 @@
 import type { EntryDraft } from '../domain/entries/EntryDraft';
 import { getCurrentEntryTime } from '../domain/entries/entryTime';
-import { ENTRY_TABLE_NAMES } from '../domain/entries/timeline';
 import type { Session } from '../domain/session/session';
-import { saveEntry } from '../services/database/entryRepository';
-import { deleteRow } from '../services/database/rows';
+import { deleteEntry, saveEntry } from '../services/database/entryRepository';
 import { useServices } from './useServices';
 import { useToast } from './useToast';
 import { useTryWriteDiary } from './useTryWriteDiary';
@@ -33,7 +31,7 @@ export function useLogEntries() {
 
     function deleteEntries() {
       tryWriteDiary((database) => {
-        for (const { kind, id } of entries) deleteRow(database, ENTRY_TABLE_NAMES[kind], id);
+        for (const { kind, id } of entries) deleteEntry(database, kind, id);
       });
     }
 

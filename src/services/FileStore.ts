@@ -1,4 +1,4 @@
-export interface DirectoryEntry {
+interface DirectoryEntry {
   /** Not percent-encoded. */
   name: string;
   uri: string;

@@ -12,9 +12,9 @@ import {
 import {
   createBackupContext,
   getDiarySnapshot,
-  PHOTO_DIRECTORY_URI,
   writePickedFile,
 } from '../support/backupOperations';
+import { PHOTO_DIRECTORY_URI } from '../support/catchPhotos';
 import { addEntry, addVenue } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { advanceTimers, pressButton } from '../support/interactions';

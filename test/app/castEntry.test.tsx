@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { fillDisk } from '../support/fillDisk';
 import { advanceTimers, pressButton, selectOption } from '../support/interactions';
 import { layOutView } from '../support/layOutView';
@@ -99,7 +100,7 @@ describe('Save & next', () => {
     await pressStepper('Depth', 1);
     fillDisk(database);
     await pressButton('Save & next');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(getControlTexts()).toEqual(['0° ahead', '10 wraps · 36.0 m', '2.1 m', 'Silt']);
   });
 });

@@ -9,13 +9,11 @@ import {
   STORED_PHOTO,
 } from '../support/catchPhotos';
 import { createSessionFixture } from '../support/createSessionFixture';
+import { CAMERA_DENIED_MESSAGE, SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton, selectOption } from '../support/interactions';
 import { listRows } from '../support/listRows';
 import { renderEntryForm } from '../support/renderEntryForm';
-
-const CAMERA_DENIED_MESSAGE =
-  'Camera access is off — choose from gallery or enable it in system settings';
 
 async function openNewCatch() {
   const { services, sessionId } = createSessionFixture();
@@ -192,7 +190,7 @@ describe('a full disk', () => {
     const pickPhoto = jest.spyOn(services.photoPicker, 'pickPhoto');
     fillDisk(services.database);
     await pressButton('Camera');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(pickPhoto).not.toHaveBeenCalled();
   });
 });

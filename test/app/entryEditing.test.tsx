@@ -5,6 +5,7 @@ import { ENTRY_TABLE_NAMES } from '../../src/domain/entries/timeline';
 import { LENGTH_UNITS, WEIGHT_UNITS } from '../../src/domain/units/units';
 import { saveSettings } from '../../src/services/database/settingsRepository';
 import { createSessionFixture } from '../support/createSessionFixture';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton } from '../support/interactions';
 import { listRows } from '../support/listRows';
@@ -45,7 +46,7 @@ describe.each([
     await enterText(label, 'Changed');
     fillDisk(database);
     await pressButton('Save');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText(label)).toHaveDisplayValue('Changed');
   });
 });

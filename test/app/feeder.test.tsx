@@ -3,6 +3,7 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Vibration } from 'react-native';
 
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addHotspot, addRigTemplate, addSession } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { advanceTimers, pressButton, selectOption } from '../support/interactions';
@@ -85,7 +86,7 @@ describe('tally pad', () => {
   it('reports a failed save', async () => {
     fillDisk(database);
     await pressButton('Tally Bream: 0');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 });
 

@@ -6,6 +6,7 @@ import { HOTSPOT_TYPES } from '../../src/domain/hotspots/hotspot';
 import { findRow } from '../../src/services/database/rows';
 import { saveSettings } from '../../src/services/database/settingsRepository';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addHotspot, addReading, addSwim } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton, selectOption } from '../support/interactions';
@@ -100,7 +101,7 @@ describe('new Hotspot form', () => {
   it('stays open when the save fails', async () => {
     fillDisk(openNewForm());
     await pressButton('Save');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 });
 
@@ -126,14 +127,14 @@ describe('stored Hotspot form', () => {
   });
 
   // fc.double favours values near zero; this is uniform, with digits beyond any displayed rounding.
-  const generateNumber = (min, max) =>
+  const createUniformArbitrary = (min, max) =>
     fc.nat(999_983).map((index) => min + ((max - min) * index) / 999_983);
   const hotspotArbitrary = fc.record({
     type: fc.constantFrom(...HOTSPOT_TYPES),
-    angleDeg: generateNumber(-90, 90),
-    wraps: generateNumber(0.5, 60),
-    rodClipWraps: fc.option(generateNumber(0.5, 70)),
-    spodClipWraps: fc.option(generateNumber(0.5, 70)),
+    angleDeg: createUniformArbitrary(-90, 90),
+    wraps: createUniformArbitrary(0.5, 60),
+    rodClipWraps: fc.option(createUniformArbitrary(0.5, 70)),
+    spodClipWraps: fc.option(createUniformArbitrary(0.5, 70)),
     landmark: fc.option(fc.lorem({ maxCount: 4 })),
     note: fc.option(fc.lorem({ mode: 'sentences' })),
   });
@@ -152,14 +153,18 @@ describe('stored Hotspot form', () => {
       renderApp(services);
 
       await fc.assert(
-        fc.asyncProperty(generateNumber(1, 10), hotspotArbitrary, async (wrapLengthM, values) => {
-          const swimId = addSwim(database, { wrapLengthM, distanceMode }).id;
-          const hotspot = addHotspot(database, { ...values, swimId });
-          await act(async () => router.navigate(`/hotspots/${hotspot.id}`));
-          await pressButton('Save');
-          expect(screen).toHavePathname('/');
-          expect(findRow(database, 'hotspots', hotspot.id)).toEqual(hotspot);
-        }),
+        fc.asyncProperty(
+          createUniformArbitrary(1, 10),
+          hotspotArbitrary,
+          async (wrapLengthM, values) => {
+            const swimId = addSwim(database, { wrapLengthM, distanceMode }).id;
+            const hotspot = addHotspot(database, { ...values, swimId });
+            await act(async () => router.navigate(`/hotspots/${hotspot.id}`));
+            await pressButton('Save');
+            expect(screen).toHavePathname('/');
+            expect(findRow(database, 'hotspots', hotspot.id)).toEqual(hotspot);
+          },
+        ),
         { seed: 2027, numRuns: 8 },
       );
     },

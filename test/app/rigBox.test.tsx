@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getPatternComponents } from '../../src/domain/rigs/getPatternComponents';
 import { saveSettings } from '../../src/services/database/settingsRepository';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addRigTemplate, addSession } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton, selectOption } from '../support/interactions';
@@ -92,7 +93,7 @@ describe('a new rig', () => {
     await openNewRigForm('Ronnie');
     fillDisk(database);
     await pressButton('Save');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Ronnie');
   });
 });

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { getPatternComponents } from '../../src/domain/rigs/getPatternComponents';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addRigTemplate, addSession } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton, pressControl, selectOption } from '../support/interactions';
@@ -87,7 +88,7 @@ describe('a typed rig', () => {
     await enterText('Rig name', 'Simple hair');
     fillDisk(database);
     await pressButton('Save');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Rig name')).toHaveDisplayValue('Simple hair');
   });
 });

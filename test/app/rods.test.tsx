@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addHotspot, addSession, addSwim } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pickDateTime, pressButton, selectOption } from '../support/interactions';
@@ -67,7 +68,7 @@ describe('rod card', () => {
     await openRodSheet();
     fillDisk(database);
     await pressButton('Recast');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
   it.each([

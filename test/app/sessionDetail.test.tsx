@@ -1,7 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { addStoredPhoto, PHOTO_DIRECTORY_URI } from '../support/catchPhotos';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addHotspot, addReading, addSession, addSwim } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import {
@@ -13,9 +15,6 @@ import {
 } from '../support/interactions';
 import { listRows } from '../support/listRows';
 import { renderApp } from '../support/renderApp';
-
-const PHOTO_DIRECTORY_URI = 'file:///documents/photos/';
-const SAVE_ERROR_MESSAGE = 'Could not save — storage full?';
 
 let services;
 let database;
@@ -32,9 +31,7 @@ function addSessionEntry(kind, values = {}) {
 }
 
 async function addPhotographedCatch(weightKg) {
-  const photoPath = `${weightKg}.jpg`;
-  await services.fileStore.createDirectory(PHOTO_DIRECTORY_URI);
-  services.fileStore.writeBytes(PHOTO_DIRECTORY_URI + photoPath, Uint8Array.of(1));
+  const photoPath = await addStoredPhoto(services.fileStore, `${weightKg}.jpg`);
   return addSessionEntry('catch', { weightKg, photoPath });
 }
 

@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addSession, addSwim, addVenue } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { advanceTimers, enterText, openTab, pressButton } from '../support/interactions';
@@ -9,7 +10,6 @@ import { listRows } from '../support/listRows';
 import { renderApp } from '../support/renderApp';
 
 const END_AT = '2027-06-01T12:00:00+02:00';
-const SAVE_ERROR_MESSAGE = 'Could not save — storage full?';
 
 let services;
 let database;

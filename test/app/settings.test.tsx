@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { version } from '../../package.json';
 import { getSettings, saveSettings } from '../../src/services/database/settingsRepository';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addEntry, addSession } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import {
@@ -69,7 +70,7 @@ describe('Settings', () => {
     renderApp(services, '/settings');
     fillDisk(services.database);
     await pressControl('switch', 'Left-handed layout');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByRole('switch', { name: 'Left-handed layout' })).not.toBeChecked();
   });
 

@@ -2,7 +2,9 @@ import { screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 
 import { saveSettings } from '../../src/services/database/settingsRepository';
+import { createNumberArbitrary } from '../support/createNumberArbitrary';
 import { createTestServices } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addHotspot, addReading, addSwim } from '../support/factories';
 import { fillDisk } from '../support/fillDisk';
 import { enterText, pressButton, selectOption } from '../support/interactions';
@@ -80,7 +82,7 @@ describe('changing the wrap length from 3.6 m to 3 m', () => {
   it('keeps the form open when the recalculation cannot be saved', async () => {
     fillDisk(await submitWrapLength());
     await pressButton('These are new sticks');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
   });
 
   it('keeps the distances without a prompt in a swim measured in length', async () => {
@@ -154,16 +156,15 @@ describe('reading list', () => {
 });
 
 describe('stored values', () => {
-  const generateNumber = (min, max) => fc.double({ min, max, noNaN: true });
   const swimArbitrary = fc.record({
-    wrapLengthM: generateNumber(1, 10),
+    wrapLengthM: createNumberArbitrary(1, 10),
     distanceMode: fc.constantFrom('wraps', 'length'),
   });
   const readingArbitrary = fc.record({
-    angleDeg: generateNumber(-90, 90),
-    wraps: generateNumber(0.5, 60),
-    depthM: generateNumber(0.1, 30),
-    sinkDurationSeconds: fc.option(generateNumber(0.1, 300)),
+    angleDeg: createNumberArbitrary(-90, 90),
+    wraps: createNumberArbitrary(0.5, 60),
+    depthM: createNumberArbitrary(0.1, 30),
+    sinkDurationSeconds: fc.option(createNumberArbitrary(0.1, 300)),
   });
 
   it.each([SWIM_FORM_URL, READING_FORM_URL])('are unchanged by saving %s in each unit', (url) =>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { TABLE_NAMES } from '../../src/domain/diary/diary';
 import { saveSettings } from '../../src/services/database/settingsRepository';
+import { addStoredPhoto, PHOTO_DIRECTORY_URI } from '../support/catchPhotos';
 import { createTestServices } from '../support/createTestServices';
 import {
   addEntry,
@@ -15,8 +16,6 @@ import {
 import { enterText, pressButton, selectOption } from '../support/interactions';
 import { listRows } from '../support/listRows';
 import { renderApp } from '../support/renderApp';
-
-const PHOTO_DIRECTORY_URI = 'file:///documents/photos/';
 
 let services;
 let database;
@@ -124,8 +123,7 @@ describe('deletes', () => {
     const sessionId = addSession(database, { swimId: swim.id }).id;
     addEntry(database, 'catch', { sessionId });
     addEntry(database, 'catch', { sessionId, photoPath: 'fish.jpg' });
-    await services.fileStore.createDirectory(PHOTO_DIRECTORY_URI);
-    await services.fileStore.appendText(`${PHOTO_DIRECTORY_URI}fish.jpg`, 'image');
+    await addStoredPhoto(services.fileStore, 'fish.jpg');
     renderApp(services);
   });
 

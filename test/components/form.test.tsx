@@ -13,6 +13,7 @@ import { useEntryForm } from '../../src/hooks/useEntryForm';
 import { saveSettings } from '../../src/services/database/settingsRepository';
 import { getLondonTimestamp } from '../fakes/getLondonTimestamp';
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
+import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addSession } from '../support/factories';
 import { enterText, pickDateTime, pressButton } from '../support/interactions';
 
@@ -179,7 +180,7 @@ describe('useDiaryForm', () => {
     renderForm().mockRejectedValue(new Error('database or disk is full'));
     await enterText('Bait', 'Corn');
     await pressButton('Save');
-    expect(screen.getByText('Could not save — storage full?')).toBeOnTheScreen();
+    expect(screen.getByText(SAVE_ERROR_MESSAGE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Bait')).toHaveDisplayValue('Corn');
   });
 

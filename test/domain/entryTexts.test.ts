@@ -4,9 +4,7 @@ import {
   describeWeather,
 } from '../../src/components/entries/describeEntries';
 import { searchIdeas } from '../../src/domain/entries/searchIdeas';
-import { createTimeline } from '../support/factories';
-
-const createEntry = (kind, values) => createTimeline([{ kind, ...values }])[0];
+import { createEntry } from '../support/factories';
 
 describe('describeFeeding', () => {
   it.each([

@@ -1,7 +1,7 @@
 import { createBedSampler } from '../../src/domain/hotspots/createBedSampler';
 import { formatBedDepth } from '../../src/domain/hotspots/formatBedDepth';
 import { snapPosition, suggestRodClipWraps } from '../../src/domain/hotspots/hotspotPosition';
-import { makeLabelUnique } from '../../src/domain/hotspots/suggestHotspotLabel';
+import { createUniqueLabel } from '../../src/domain/hotspots/suggestHotspotLabel';
 
 function createReading(wraps, depthM, bottom = 'gravel', sinkDurationSeconds = null) {
   return { angleDeg: 15, wraps, depthM, bottom, sinkDurationSeconds };
@@ -69,14 +69,14 @@ describe('suggestRodClipWraps', () => {
   });
 });
 
-describe('makeLabelUnique', () => {
+describe('createUniqueLabel', () => {
   it.each([
     [['Hole'], 'Bar'],
     [['bar '], 'Bar 2'],
     [['Bar', 'Bar 2'], 'Bar 3'],
   ])('among %j returns %s', (labels, expectedLabel) => {
     expect(
-      makeLabelUnique(
+      createUniqueLabel(
         'Bar',
         labels.map((label) => ({ label })),
       ),

@@ -1,18 +1,19 @@
+import { MS_PER_HOUR } from '../../src/domain/time/timestamp';
 import {
+  getLatestPressure,
   getPressureTrend,
   getPressureTrendsByEntryId,
   listPressureIntervals,
 } from '../../src/domain/weather/pressureTrend';
 import { createTimeline } from '../support/factories';
-
-const HOUR_MS = 3_600_000;
+import { getTestTimestamp } from '../support/testTimes';
 
 /** Each reading is [hour, hPa]. */
 function listChanges(...readings) {
   return listPressureIntervals(
     readings.map(([hour, pressureHpa]) => ({
       id: `at-${hour}`,
-      instantMs: hour * HOUR_MS,
+      instantMs: hour * MS_PER_HOUR,
       pressureHpa,
     })),
   ).map(({ changeHpaPer3Hours }) => changeHpaPer3Hours);
@@ -63,5 +64,38 @@ describe('getPressureTrendsByEntryId', () => {
       { kind: 'weather', id: 'second', at: '2027-06-01T09:00:00+02:00', pressureHpa: 1008 },
     ]);
     expect([...getPressureTrendsByEntryId(timeline)]).toEqual([['second', 'falling']]);
+  });
+});
+
+describe('getLatestPressure', () => {
+  function getPressureOf(pressuresByTime) {
+    const entries = Object.entries(pressuresByTime).map(([time, pressureHpa]) => ({
+      kind: 'weather',
+      at: getTestTimestamp(time),
+      pressureHpa,
+    }));
+    return getLatestPressure(createTimeline(entries));
+  }
+
+  it('returns null without a pressure reading', () => {
+    expect(getPressureOf({ '06:00': null })).toBeNull();
+  });
+
+  it('has no trend after one reading', () => {
+    expect(getPressureOf({ '06:00': 1012 })).toEqual({ pressureHpa: 1012, trend: null });
+  });
+
+  it('skips a later weather entry without a pressure', () => {
+    expect(getPressureOf({ '06:00': 1012, '09:00': 1008, '12:00': null })).toEqual({
+      pressureHpa: 1008,
+      trend: 'falling',
+    });
+  });
+
+  it('keeps the trend when a reading follows within an hour', () => {
+    expect(getPressureOf({ '06:00': 1008, '09:00': 1012, '09:20': 1013 })).toEqual({
+      pressureHpa: 1013,
+      trend: 'rising',
+    });
   });
 });

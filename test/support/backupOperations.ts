@@ -5,11 +5,10 @@ import { restoreBackup } from '../../src/services/backup/restoreBackup';
 import { stageBackup } from '../../src/services/backup/stageBackup';
 import { getSettings } from '../../src/services/database/settingsRepository';
 import { createStores } from '../../src/store/createStores';
+import { PHOTO_DIRECTORY_URI } from './catchPhotos';
 import { createSampleSeed } from './createSampleSeed';
 import { createTestServices } from './createTestServices';
 import { listRows } from './listRows';
-
-export const PHOTO_DIRECTORY_URI = 'file:///documents/photos/';
 
 /** Test services with `seed` loaded, and their stores. */
 export async function createBackupContext(seed = createSampleSeed()) {

@@ -90,3 +90,8 @@ export function createTimeline(entries) {
     })),
   );
 }
+
+/** Builds one TimelineEntry without a database. */
+export function createEntry(kind, values) {
+  return createTimeline([{ kind, ...values }])[0];
+}

@@ -12,9 +12,10 @@ import {
   PRESENTATIONS,
   RIG_PATTERNS,
 } from '../../src/domain/rigs/rigComponents';
+import { createNumberArbitrary } from './createNumberArbitrary';
 
 const createChoiceArbitrary = (values) => fc.option(fc.constantFrom(...values));
-const createNumberArbitrary = (range) => fc.option(fc.double({ ...range, noNaN: true }));
+const createOptionalNumberArbitrary = ({ min, max }) => fc.option(createNumberArbitrary(min, max));
 
 /** Any valid RigComponents, with unrounded numbers. */
 export const rigComponentsArbitrary = fc.record({
@@ -23,12 +24,12 @@ export const rigComponentsArbitrary = fc.record({
   hookSize: fc.option(fc.integer(HOOK_SIZE_RANGE)),
   hookBarb: createChoiceArbitrary(HOOK_BARBS),
   hooklink: createChoiceArbitrary(['Braid', 'Stiff boom', 'Mono']),
-  hooklinkLengthCm: createNumberArbitrary(HOOKLINK_LENGTH_RANGE_CM),
-  breakingStrainLb: createNumberArbitrary(BREAKING_STRAIN_RANGE_LB),
-  hooklinkDiameterMm: createNumberArbitrary(HOOKLINK_DIAMETER_RANGE_MM),
+  hooklinkLengthCm: createOptionalNumberArbitrary(HOOKLINK_LENGTH_RANGE_CM),
+  breakingStrainLb: createOptionalNumberArbitrary(BREAKING_STRAIN_RANGE_LB),
+  hooklinkDiameterMm: createOptionalNumberArbitrary(HOOKLINK_DIAMETER_RANGE_MM),
   leadSystem: createChoiceArbitrary(LEAD_SYSTEMS),
   leadType: createChoiceArbitrary(LEAD_TYPES),
-  leadWeightG: createNumberArbitrary(LEAD_WEIGHT_RANGE_G),
+  leadWeightG: createOptionalNumberArbitrary(LEAD_WEIGHT_RANGE_G),
   leader: createChoiceArbitrary(['Rig tubing']),
   presentation: createChoiceArbitrary(PRESENTATIONS),
 });

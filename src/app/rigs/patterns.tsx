@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { DISCIPLINE_OPTIONS } from '../../components/rigs/disciplineOptions';
 import { RigPatternCard } from '../../components/rigs/RigPatternCard';
+import { DISCIPLINE_OPTIONS } from '../../components/session/disciplineOptions';
 import { Button } from '../../components/ui/Button';
 import { layoutStyles } from '../../components/ui/layout';
 import { StackScreen } from '../../components/ui/Screen';

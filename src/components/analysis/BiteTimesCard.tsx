@@ -1,4 +1,5 @@
 import type { AnalysisFilter } from '../../domain/analysis/analysisFilter';
+import { getSum } from '../../domain/numbers/getSum';
 import { openCatchList } from '../../hooks/openCatchList';
 import { ColumnChart } from '../charts/ColumnChart';
 import { ChartCard } from './ChartCard';
@@ -17,7 +18,7 @@ function describeBestHour(fishCountsByHour: readonly number[]): string {
   const maxFishCount = Math.max(...fishCountsByHour);
   const bestHour = fishCountsByHour.indexOf(maxFishCount);
   if (bestHour !== fishCountsByHour.lastIndexOf(maxFishCount)) return 'Fish by hour of the day';
-  const totalFishCount = fishCountsByHour.reduce((sum, count) => sum + count);
+  const totalFishCount = getSum(fishCountsByHour);
   return `Best hour ${formatHourRange(bestHour)} · ${maxFishCount} of ${totalFishCount} fish`;
 }
 

@@ -6,8 +6,8 @@ import { SPACING } from '../../constants/theme';
 import type { AnalysisFilter } from '../../domain/analysis/analysisFilter';
 import type { StoredSelection } from '../../domain/analysis/catchSelection';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatClockTime, formatDate } from '../../domain/time/formatTime';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatFullDateAndTime } from '../../domain/time/formatTime';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useSetting } from '../../hooks/useSetting';
 import {
@@ -25,7 +25,7 @@ import { StatStrip } from '../ui/StatStrip';
 const PAGE_SIZE = 50;
 
 function describeCatch({ at, swimName, bait }: ListedCatch): string {
-  return `${formatDate(at)}, ${formatClockTime(at)}\n${joinParts([swimName, bait])}`;
+  return `${formatFullDateAndTime(at)}\n${joinParts([swimName, bait])}`;
 }
 
 export function CatchList({
@@ -46,12 +46,10 @@ export function CatchList({
     );
   }
 
-  const formatOptionalWeight = (weightKg: number | null) =>
-    weightKg === null ? '–' : formatWeight(weightKg, weightUnit);
   const stats = [
     { label: 'Fish', value: String(totals.fishCount) },
-    { label: 'Heaviest', value: formatOptionalWeight(totals.heaviestWeightKg) },
-    { label: 'Average', value: formatOptionalWeight(totals.averageWeightKg) },
+    { label: 'Heaviest', value: formatOptionalWeight(totals.heaviestWeightKg, weightUnit) },
+    { label: 'Average', value: formatOptionalWeight(totals.averageWeightKg, weightUnit) },
   ];
   return (
     <FlatList

@@ -2,12 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
-import { DISCIPLINE_LABELS } from '../../data/labels';
 import { PERIOD_LABELS } from '../../data/periods';
 import { PERIOD_PRESETS, type PeriodPreset } from '../../domain/analysis/dateRange';
-import { DISCIPLINES, type Discipline } from '../../domain/session/session';
+import type { Discipline } from '../../domain/session/session';
 import { formatDateRange } from '../../domain/time/formatDateRange';
 import type { AnalysisFilterState } from '../../hooks/useAnalysisFilter';
+import { DISCIPLINE_OPTIONS } from '../session/disciplineOptions';
 import { ChipRow } from '../ui/ChipRow';
 import { createOptions, type Option } from '../ui/options';
 import { DateRangeSheet } from './DateRangeSheet';
@@ -21,9 +21,9 @@ const PERIOD_OPTIONS: Option<PeriodPreset | 'custom'>[] = [
   { value: 'custom', label: 'Choose dates…' },
 ];
 
-const DISCIPLINE_OPTIONS: Option<Discipline | null>[] = [
+const DISCIPLINE_FILTER_OPTIONS: Option<Discipline | null>[] = [
   { value: null, label: 'Carp and feeder' },
-  ...createOptions(DISCIPLINES, DISCIPLINE_LABELS),
+  ...DISCIPLINE_OPTIONS,
 ];
 
 export function FilterBar({ state }: { state: AnalysisFilterState }) {
@@ -56,7 +56,7 @@ export function FilterBar({ state }: { state: AnalysisFilterState }) {
           <FilterChip
             title="Style"
             placeholder="Style"
-            options={DISCIPLINE_OPTIONS}
+            options={DISCIPLINE_FILTER_OPTIONS}
             value={filter.discipline}
             onChange={state.setDiscipline}
           />

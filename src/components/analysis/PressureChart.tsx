@@ -4,6 +4,7 @@ import { Circle } from 'react-native-svg';
 
 import { SPACING, type AccentName } from '../../constants/theme';
 import type { PressureDot } from '../../domain/analysis/summarizePressure';
+import { getSum } from '../../domain/numbers/getSum';
 import { formatCount } from '../../domain/text/formatCount';
 import { TREND_THRESHOLD_HPA, type PressureTrend } from '../../domain/weather/pressureTrend';
 import { useTheme } from '../../hooks/useTheme';
@@ -47,7 +48,7 @@ export function PressureChart({ dots }: { dots: readonly PressureDot[] }) {
   const chartTheme = useChartTheme();
   const width = useChartWidth() + 2 * CHART_OVERHANG;
   const maxFishCount = Math.max(MIN_AXIS_FISH_COUNT, ...dots.map(({ fishCount }) => fishCount));
-  const intervalCount = dots.reduce((sum, dot) => sum + dot.intervalCount, 0);
+  const intervalCount = getSum(dots.map((dot) => dot.intervalCount));
 
   // LineChart takes its x range and labels from the data, so each tick is a row without values.
   const tickRows = listChangeTicks(dots).map((change) => ({

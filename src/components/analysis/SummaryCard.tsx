@@ -4,7 +4,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { SPECIES_LABELS } from '../../data/species';
 import type { AnalysisFilter } from '../../domain/analysis/analysisFilter';
 import { SPECIES } from '../../domain/catches/catch';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import { openCatchList } from '../../hooks/openCatchList';
 import { useSetting } from '../../hooks/useSetting';
 import type { Overview } from '../../services/analysis/getOverview';
@@ -30,7 +30,7 @@ export function SummaryCard({ overview, filter }: { overview: Overview; filter: 
           { label: 'Fish', value: String(fishCount) },
           {
             label: 'Heaviest',
-            value: heaviestCatch ? formatWeight(heaviestCatch.weightKg, weightUnit) : '–',
+            value: formatOptionalWeight(heaviestCatch?.weightKg ?? null, weightUnit),
           },
           {
             label: sessionCounts.length === 1 ? 'Session' : 'Sessions',

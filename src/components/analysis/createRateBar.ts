@@ -2,7 +2,7 @@ import {
   formatCatchRate,
   getCatchRate,
   isSmallSample,
-  type Sample,
+  type CatchSample,
 } from '../../domain/analysis/catchRate';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinParts } from '../../domain/text/joinParts';
@@ -11,7 +11,7 @@ import type { Bar } from '../charts/BarList';
 
 /** The bar for the fish per `hourCount` hours of `sample`. `hourNoun` is "hour" or "rod-hour". */
 export function createRateBar(
-  sample: Sample,
+  sample: CatchSample,
   hourCount: number,
   hourNoun: string,
 ): Omit<Bar, 'label' | 'accent'> {

@@ -1,7 +1,7 @@
 import { ScrollView } from 'react-native';
 
 import { countDiary } from '../../domain/backup/diaryCounts';
-import { formatClockTime, formatDate } from '../../domain/time/formatTime';
+import { formatFullDateAndTime } from '../../domain/time/formatTime';
 import { navigateBack } from '../../hooks/navigateBack';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import type { StagedBackup } from '../../services/backup/stageBackup';
@@ -54,7 +54,7 @@ export function ImportConfirmationScreen({ backup, onConfirm }: ImportConfirmati
               <Text variant="label" color="textMuted">
                 Backup made
               </Text>
-              <Text variant="stat">{`${formatDate(exportedAt)}, ${formatClockTime(exportedAt)}`}</Text>
+              <Text variant="stat">{formatFullDateAndTime(exportedAt)}</Text>
             </Column>
           </Row>
           <Text variant="secondary" color="textMuted">

@@ -6,10 +6,10 @@ import { Text } from '../ui/Text';
 
 const DIAMETER = 168;
 const STROKE_WIDTH = 12;
-const CENTER = DIAMETER / 2;
-const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CENTRE = DIAMETER / 2;
+const RADIUS = CENTRE - STROKE_WIDTH / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
-const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
+const CIRCLE_PROPS = { cx: CENTRE, cy: CENTRE, r: RADIUS, strokeWidth: STROKE_WIDTH, fill: 'none' };
 
 export function ProgressRing({ label, fraction }: { label: string; fraction: number }) {
   const { colors } = useTheme();
@@ -31,7 +31,7 @@ export function ProgressRing({ label, fraction }: { label: string; fraction: num
           stroke={colors.primary}
           strokeLinecap="round"
           strokeDasharray={[fraction * CIRCUMFERENCE, CIRCUMFERENCE]}
-          transform={`rotate(-90 ${CENTER} ${CENTER})`}
+          transform={`rotate(-90 ${CENTRE} ${CENTRE})`}
         />
       </Svg>
       <Text variant="value" maxFontSizeMultiplier={1.5}>{`${percentage}%`}</Text>

@@ -16,7 +16,7 @@ const COUNT_LABEL_GAP = 5;
 const DIGIT_WIDTH = 8;
 const MINOR_BAR_OPACITY = 0.62;
 
-export interface ChartColumn {
+interface ChartColumn {
   /** Shown where it does not overlap its neighbours. */
   axisLabel: string;
   /** Names the column for screen readers. */

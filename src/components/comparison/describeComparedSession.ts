@@ -2,7 +2,7 @@ import { getSessionDurationMs } from '../../domain/session/session';
 import { formatCount } from '../../domain/text/formatCount';
 import { formatDuration } from '../../domain/time/formatDuration';
 import { formatQuantity } from '../../domain/units/formatQuantity';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import { WEIGHT_DISPLAY_UNITS, type WeightUnit } from '../../domain/units/units';
 import type { ComparedSession } from '../../services/analysis/sessionComparison';
 import { describeConditions } from './describeConditions';
@@ -27,7 +27,7 @@ export function listFigures(
   const createWeightFigure = (label: string, weightKg: number | null) => ({
     label,
     value: weightKg ?? 0,
-    text: weightKg ? formatWeight(weightKg, weightUnit) : '–',
+    text: formatOptionalWeight(weightKg || null, weightUnit),
   });
   return [
     { label: 'Duration', value: durationMs, text: formatDuration(durationMs) },

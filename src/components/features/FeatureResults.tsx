@@ -6,7 +6,7 @@ import type { ReliefFeature } from '../../domain/features/reliefFeature';
 import { findNearbyHotspot } from '../../domain/hotspots/findNearbyHotspot';
 import { hotspotSchema } from '../../domain/hotspots/hotspot';
 import { snapPosition } from '../../domain/hotspots/hotspotPosition';
-import { makeLabelUnique } from '../../domain/hotspots/suggestHotspotLabel';
+import { createUniqueLabel } from '../../domain/hotspots/suggestHotspotLabel';
 import { openNewHotspotForm } from '../../hooks/openNewHotspotForm';
 import { useBedSampler } from '../../hooks/useBedSampler';
 import { useSetting } from '../../hooks/useSetting';
@@ -51,7 +51,7 @@ export function FeatureResults({
       angleDeg: feature.angleDeg,
       wraps: feature.wraps,
       type: 'feature',
-      label: makeLabelUnique(FEATURE_LABELS[feature.type], hotspots),
+      label: createUniqueLabel(FEATURE_LABELS[feature.type], hotspots),
       note: describeFeature(feature, lengthUnit),
     });
   }

@@ -25,7 +25,7 @@ import { Icon, type IconName } from '../ui/Icon';
 import { Column, layoutStyles, Row } from '../ui/layout';
 import { StatStrip } from '../ui/StatStrip';
 import { Text } from '../ui/Text';
-import { describeFeed } from './describeHotspot';
+import { describeFeedTotal } from './describeHotspot';
 
 /** A longer swim landmark would wrap below the direction figure. */
 const MAX_INLINE_LANDMARK_LENGTH = 13;
@@ -116,7 +116,7 @@ export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: Hotsp
           isExpanded={isExpanded}
           text={joinParts([
             maxWeightKg !== null && `Heaviest ${formatWeight(maxWeightKg, weightUnit)}`,
-            describeFeed(record, weightUnit),
+            describeFeedTotal(record, weightUnit),
             lastFishedAt && `Last fished ${formatDate(lastFishedAt, clock.getTimestamp())}`,
           ])}
         />

@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { HOTSPOT_TYPE_LABELS } from '../../data/labels';
 import { ANGLE_RANGE_DEG, WRAPS_RANGE, type PolarPosition } from '../../domain/geometry/position';
 import { HOTSPOT_TYPES, hotspotSchema, type Hotspot } from '../../domain/hotspots/hotspot';
-import { makeLabelUnique, suggestHotspotLabel } from '../../domain/hotspots/suggestHotspotLabel';
+import { createUniqueLabel, suggestHotspotLabel } from '../../domain/hotspots/suggestHotspotLabel';
 import { clampToRange } from '../../domain/numbers/range';
 import { useBedSampler } from '../../hooks/useBedSampler';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
@@ -55,7 +55,7 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
   const [isLabelSuggested, setIsLabelSuggested] = useState(!initialValues.label);
 
   function getSuggestedLabel(position: PolarPosition): string {
-    return makeLabelUnique(suggestHotspotLabel(sampleBed(position).bottom), hotspots);
+    return createUniqueLabel(suggestHotspotLabel(sampleBed(position).bottom), hotspots);
   }
 
   const initialPosition = {
@@ -119,7 +119,7 @@ export function HotspotForm({ survey, initialValues }: HotspotFormProps) {
         name="label"
         label="Label"
         placeholder="Name this spot"
-        suggestions={COMMON_LABELS.map((label) => makeLabelUnique(label, otherHotspots))}
+        suggestions={COMMON_LABELS.map((label) => createUniqueLabel(label, otherHotspots))}
         onValueChange={() => setIsLabelSuggested(false)}
       />
       <ChipField control={control} name="type" label="Type" options={TYPE_OPTIONS} />

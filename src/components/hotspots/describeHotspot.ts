@@ -24,7 +24,7 @@ export function describePosition(
 }
 
 /** "2.5 kg fed", "Over 2.5 kg fed" when some feed was not weighed, or "Fed 3 times" when none was. */
-export function describeFeed(record: HotspotRecord, weightUnit: WeightUnit): string | null {
+export function describeFeedTotal(record: HotspotRecord, weightUnit: WeightUnit): string | null {
   const { feedingCount, unweighedFeedingCount, feedQuantityKg } = record;
   if (feedingCount === 0) return null;
   if (unweighedFeedingCount === feedingCount) {

@@ -1,11 +1,12 @@
 import { useWatch } from 'react-hook-form';
 
-import { listFishWeightsKg, sumWeightsKg } from '../../domain/match/fishWeights';
+import { listFishWeightsKg } from '../../domain/match/listFishWeightsKg';
 import { createWeighInSchema, EMPTY_WEIGH_IN_FIELDS } from '../../domain/match/weighIn';
+import { getSum } from '../../domain/numbers/getSum';
 import { getTotalWeightKg } from '../../domain/session/getTotalWeightKg';
 import { KEEPNET_WEIGHT_RANGE_KG, type SessionWithLocation } from '../../domain/session/session';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight, formatWeight } from '../../domain/units/formatWeight';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useSetting } from '../../hooks/useSetting';
@@ -30,7 +31,7 @@ export function WeighInForm({ session }: { session: SessionWithLocation }) {
   const timeline = useDiaryQuery(getTimeline, session.id);
   const fishCount = timeline.filter((entry) => entry.kind === 'catch').length;
   const weightsKg = listFishWeightsKg(timeline);
-  const weighedFishKg = sumWeightsKg(weightsKg);
+  const weighedFishKg = getSum(weightsKg);
   const hasWeighedFish = weightsKg.length > 0;
 
   const { keepnetWeightKg, keepnetIncludesWeighedFish } = session;
@@ -46,9 +47,8 @@ export function WeighInForm({ session }: { session: SessionWithLocation }) {
   });
   const { control } = form;
   const values = { ...session, ...useWatch({ control }) };
-  const totalText = schema.isValidSync(values)
-    ? formatWeight(getTotalWeightKg(values, weighedFishKg), weightUnit)
-    : '–';
+  const totalWeightKg = schema.isValidSync(values) ? getTotalWeightKg(values, weighedFishKg) : null;
+  const totalText = formatOptionalWeight(totalWeightKg, weightUnit);
 
   return (
     <FormScreen

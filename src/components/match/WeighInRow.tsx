@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 
 import type { Timeline } from '../../domain/entries/timeline';
-import { listFishWeightsKg, sumWeightsKg } from '../../domain/match/fishWeights';
+import { listFishWeightsKg } from '../../domain/match/listFishWeightsKg';
+import { getSum } from '../../domain/numbers/getSum';
 import type { Session } from '../../domain/session/session';
 import { formatWeight } from '../../domain/units/formatWeight';
 import { useSetting } from '../../hooks/useSetting';
@@ -19,7 +20,7 @@ export function WeighInRow({ session, timeline }: { session: Session; timeline: 
     if (keepnetWeightKg === null) return 'Every fish adds to your score';
     const weightsKg = listFishWeightsKg(timeline);
     if (weightsKg.length === 0) return 'Weighed in';
-    const weight = formatWeight(sumWeightsKg(weightsKg), weightUnit);
+    const weight = formatWeight(getSum(weightsKg), weightUnit);
     return `${keepnetIncludesWeighedFish ? 'Includes' : 'Plus'} ${weight} weighed singly`;
   }
 

@@ -9,10 +9,10 @@ import { openPhotoViewer } from '../../hooks/openPhotoViewer';
 import { useSetting } from '../../hooks/useSetting';
 import { useTheme } from '../../hooks/useTheme';
 import { CatchPhoto } from '../catches/CatchPhoto';
+import { describeFish } from '../catches/describeFish';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
-import { describeFish } from './describeFish';
 
 /** The grid is not virtualised, so it decodes further photos only on request. */
 const INITIAL_PHOTO_COUNT = 6;

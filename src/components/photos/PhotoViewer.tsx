@@ -6,11 +6,11 @@ import { formatDayAndTime } from '../../domain/time/formatTime';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { describeFish } from '../catches/describeFish';
 import { IconButton } from '../ui/IconButton';
 import { layoutStyles } from '../ui/layout';
 import { StackScreen } from '../ui/Screen';
 import { Text } from '../ui/Text';
-import { describeFish } from './describeFish';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 interface PhotoViewerProps {

@@ -24,8 +24,8 @@ interface RigCatchListProps {
 
 export function RigCatchList({ rigTemplateId, header }: RigCatchListProps) {
   const now = useServices().clock.getTimestamp();
-  const [limit, setLimit] = useState(PAGE_SIZE);
-  const catches = useDiaryQuery(listRigCatches, rigTemplateId, limit);
+  const [maxCount, setMaxCount] = useState(PAGE_SIZE);
+  const catches = useDiaryQuery(listRigCatches, rigTemplateId, maxCount);
   return (
     <FlatList
       testID="rig-catches"
@@ -37,7 +37,7 @@ export function RigCatchList({ rigTemplateId, header }: RigCatchListProps) {
           onPress={() => openEntryForm('catch', { entryId: item.id })}
         />
       )}
-      onEndReached={() => setLimit(catches.length + PAGE_SIZE)}
+      onEndReached={() => setMaxCount(catches.length + PAGE_SIZE)}
       ListHeaderComponent={
         <Column gap="md">
           {header}

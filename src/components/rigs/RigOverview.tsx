@@ -1,6 +1,6 @@
 import { RIG_PATTERN_GUIDES } from '../../data/rigPatterns';
 import type { RigTemplate } from '../../domain/rigs/rigTemplate';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useUnitSettings } from '../../hooks/useSetting';
 import { getRigRecord } from '../../services/database/rigRepository';
@@ -24,8 +24,7 @@ export function RigOverview({ template, onEdit }: { template: RigTemplate; onEdi
   const { id, name, note, pattern } = template;
   const unitSettings = useUnitSettings();
   const { landedCount, lostCount, maxWeightKg } = useDiaryQuery(getRigRecord, id);
-  const maxWeightText =
-    maxWeightKg === null ? '–' : formatWeight(maxWeightKg, unitSettings.weightUnit);
+  const maxWeightText = formatOptionalWeight(maxWeightKg, unitSettings.weightUnit);
   const details = listRigDetails(template, unitSettings);
   const hasComponents = details.length > 0;
   if (name.length > MAX_TITLE_LENGTH) details.unshift({ label: 'Name', value: name });

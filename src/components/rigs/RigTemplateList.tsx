@@ -7,20 +7,20 @@ import type { RigTemplate } from '../../domain/rigs/rigTemplate';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
 import { useUnitSettings } from '../../hooks/useSetting';
 import { countCatchesByTemplateId } from '../../services/database/rigRepository';
+import { DISCIPLINE_OPTIONS } from '../session/disciplineOptions';
 import { EmptyState } from '../ui/EmptyState';
 import { Column, layoutStyles } from '../ui/layout';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextInput } from '../ui/TextInput';
-import { DISCIPLINE_OPTIONS } from './disciplineOptions';
 import { filterRigTemplates, type RigFilter } from './filterRigTemplates';
 import { RigTemplateRow } from './RigTemplateRow';
 
-const EMPTY_FILTER: RigFilter = { searchText: '', discipline: null };
+const EMPTY_RIG_FILTER: RigFilter = { searchText: '', discipline: null };
 const FILTER_OPTIONS = [{ value: null, label: 'All' }, ...DISCIPLINE_OPTIONS];
 const INITIAL_ROW_COUNT = 6;
 
 export function RigTemplateList({ templates }: { templates: readonly RigTemplate[] }) {
-  const [filter, setFilter] = useState(EMPTY_FILTER);
+  const [filter, setFilter] = useState(EMPTY_RIG_FILTER);
   const unitSettings = useUnitSettings();
   const catchCounts = useDiaryQuery(countCatchesByTemplateId);
   return (
@@ -57,7 +57,7 @@ export function RigTemplateList({ templates }: { templates: readonly RigTemplate
             icon="magnify"
             title="No rigs match"
             hint="Try fewer words, or the other style."
-            action={{ label: 'Show all rigs', onPress: () => setFilter(EMPTY_FILTER) }}
+            action={{ label: 'Show all rigs', onPress: () => setFilter(EMPTY_RIG_FILTER) }}
           />
         }
         keyboardDismissMode="on-drag"

@@ -1,8 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 
-import { DISCIPLINE_LABELS } from '../../data/labels';
 import type { SessionFormValues } from '../../domain/session/createSessionFormSchema';
-import { DISCIPLINES, getSessionDurationMs } from '../../domain/session/session';
+import { getSessionDurationMs } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/formatDuration';
 import {
   addMilliseconds,
@@ -15,9 +14,7 @@ import {
 import { useServices } from '../../hooks/useServices';
 import { ChipField } from '../form/ChipField';
 import { DateTimeField } from '../form/DateTimeField';
-import { createOptions } from '../ui/options';
-
-const DISCIPLINE_OPTIONS = createOptions(DISCIPLINES, DISCIPLINE_LABELS);
+import { DISCIPLINE_OPTIONS } from './disciplineOptions';
 
 // Where the pickers open while their fields are empty.
 const SUGGESTED_START_TIME = '07:00';

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
-import { formatMonth } from '../../domain/session/formatSessionTimes';
+import { formatMonth } from '../../domain/time/formatTime';
 import { MS_PER_MINUTE } from '../../domain/time/timestamp';
 import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';

@@ -1,9 +1,9 @@
 import type { Timeline } from '../../domain/entries/timeline';
-import { getLatestPressure } from '../../domain/session/getLatestPressure';
 import { getSessionTotals } from '../../domain/session/getSessionTotals';
 import type { SessionWithLocation } from '../../domain/session/session';
 import { formatHoursMinutesSeconds } from '../../domain/time/formatDuration';
 import { getInstantMs } from '../../domain/time/timestamp';
+import { getLatestPressure } from '../../domain/weather/pressureTrend';
 import { useSetting } from '../../hooks/useSetting';
 import { createSessionStats } from './createSessionStats';
 import { DisciplineSwitch } from './DisciplineSwitch';

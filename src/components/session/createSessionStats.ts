@@ -1,9 +1,8 @@
-import type { LatestPressure } from '../../domain/session/getLatestPressure';
 import type { SessionTotals } from '../../domain/session/getSessionTotals';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import type { WeightUnit } from '../../domain/units/units';
-import type { PressureTrend } from '../../domain/weather/pressureTrend';
+import type { LatestPressure, PressureTrend } from '../../domain/weather/pressureTrend';
 import type { Stat } from '../ui/StatStrip';
 
 const TREND_ARROWS: Record<PressureTrend, string> = { falling: '↘', steady: '→', rising: '↗' };
@@ -14,16 +13,14 @@ export function createSessionStats(
   weightUnit: WeightUnit,
   pressure: LatestPressure | null = null,
 ): Stat[] {
-  const formatKnownWeight = (weightKg: number | null) =>
-    weightKg ? formatWeight(weightKg, weightUnit) : '–';
   return [
     { label: 'Fish', value: String(totals.fishCount) },
-    { label: 'Total', value: formatKnownWeight(totals.totalWeightKg) },
+    { label: 'Total', value: formatOptionalWeight(totals.totalWeightKg || null, weightUnit) },
     pressure
       ? createPressureStat(pressure)
       : {
           label: 'Heaviest',
-          value: formatKnownWeight(totals.heaviestWeightKg),
+          value: formatOptionalWeight(totals.heaviestWeightKg || null, weightUnit),
           color: totals.heaviestWeightKg ? 'highlight' : 'text',
         },
   ];

@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { RADII } from '../../constants/theme';
-import { ENTRY_TABLE_NAMES } from '../../domain/entries/timeline';
 import type { EntryItem } from '../../domain/session/buildTimelineItems';
 import { joinParts } from '../../domain/text/joinParts';
 import { openEntryForm } from '../../hooks/openEntryForm';
@@ -10,7 +9,7 @@ import { useConfirmation } from '../../hooks/useConfirmation';
 import { useUnitSettings } from '../../hooks/useSetting';
 import { useStores } from '../../hooks/useStores';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
-import { deleteRow } from '../../services/database/rows';
+import { deleteEntry } from '../../services/database/entryRepository';
 import { CatchPhoto } from '../catches/CatchPhoto';
 import { Button } from '../ui/Button';
 import { layoutStyles } from '../ui/layout';
@@ -29,9 +28,8 @@ export function EntrySheet({ item, onClose }: { item: EntryItem; onClose: () => 
   const catchSetup = entry.kind === 'catch' && joinParts([hotspotLabel, entry.bait, entry.rig]);
   const text = entry.kind === 'idea' ? entry.text : note;
 
-  function deleteEntry() {
-    const tableName = ENTRY_TABLE_NAMES[entry.kind];
-    const isDeleted = tryWriteDiary((database) => deleteRow(database, tableName, entry.id));
+  function deleteEntryAndPhoto() {
+    const isDeleted = tryWriteDiary((database) => deleteEntry(database, entry.kind, entry.id));
     if (isDeleted && entry.kind === 'catch') void photoStore.deleteUnreferencedPhotos();
   }
 
@@ -41,7 +39,7 @@ export function EntrySheet({ item, onClose }: { item: EntryItem; onClose: () => 
       message: 'This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
-      onConfirm: deleteEntry,
+      onConfirm: deleteEntryAndPhoto,
     });
   }
 

@@ -5,8 +5,8 @@ import { joinParts } from '../../domain/text/joinParts';
 import { formatClockTime } from '../../domain/time/formatTime';
 import { formatQuantity } from '../../domain/units/formatQuantity';
 import { WEIGHT_DISPLAY_UNITS, type UnitSettings } from '../../domain/units/units';
+import { describeFish } from '../catches/describeFish';
 import { describeBait, describeFeeding, describeWeather } from '../entries/describeEntries';
-import { describeFish } from '../photos/describeFish';
 import { describeRigEntry } from '../rigs/describeRigEntry';
 
 interface EntryDescription {

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { FlatList } from 'react-native';
 
+import { getSum } from '../../domain/numbers/getSum';
 import { formatCount } from '../../domain/text/formatCount';
 import { combineTotals, type VenueSummary } from '../../domain/venues/venueSummary';
 import { useActiveSession } from '../../hooks/useActiveSession';
@@ -41,7 +42,7 @@ export function VenueList({ onAddVenue }: { onAddVenue: () => void }) {
 }
 
 function DiaryTotals({ venues }: { venues: readonly VenueSummary[] }) {
-  const swimCount = venues.reduce((sum, venue) => sum + venue.swimCount, 0);
+  const swimCount = getSum(venues.map((venue) => venue.swimCount));
   const { readingCount, hotspotCount } = combineTotals(venues);
   return (
     <CountStrip countsByNoun={{ Swim: swimCount, Reading: readingCount, Hotspot: hotspotCount }} />

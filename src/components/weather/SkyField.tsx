@@ -2,8 +2,12 @@ import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
-import { SKY_LABELS, type SkyCondition } from '../../data/weather';
-import { SKY_CONDITIONS, type WeatherEntry } from '../../domain/entries/weatherEntry';
+import { SKY_LABELS } from '../../data/weather';
+import {
+  SKY_CONDITIONS,
+  type SkyCondition,
+  type WeatherEntry,
+} from '../../domain/entries/weatherEntry';
 import { useTheme } from '../../hooks/useTheme';
 import { Field } from '../ui/Field';
 import { Icon, type IconName } from '../ui/Icon';

@@ -2,8 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
-import { WIND_DIRECTION_LABELS, type WindDirection } from '../../data/weather';
-import { WIND_DIRECTIONS } from '../../domain/entries/weatherEntry';
+import { WIND_DIRECTION_LABELS } from '../../data/weather';
+import { WIND_DIRECTIONS, type WindDirection } from '../../domain/entries/weatherEntry';
+import { RADIANS_PER_DEGREE } from '../../domain/geometry/position';
 import { useTheme } from '../../hooks/useTheme';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -29,7 +30,7 @@ function getBearingDeg(direction: WindDirection): number {
 }
 
 function getButtonPosition(direction: WindDirection) {
-  const bearingRad = (getBearingDeg(direction) * Math.PI) / 180;
+  const bearingRad = getBearingDeg(direction) * RADIANS_PER_DEGREE;
   const centreOffset = (DIAMETER - SIZES.touchTarget) / 2;
   return {
     left: Math.round(centreOffset + BUTTON_ORBIT_RADIUS * Math.sin(bearingRad)),

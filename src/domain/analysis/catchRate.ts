@@ -3,17 +3,20 @@ import { MS_PER_HOUR } from '../time/timestamp';
 export const RATE_ROD_HOURS = 10;
 const MIN_RELIABLE_FISH_COUNT = 5;
 
-export interface Sample {
+export interface CatchSample {
   fishCount: number;
   durationMs: number;
 }
 
 /** Fish per `hourCount` hours; null when the sample has no duration. */
-export function getCatchRate({ fishCount, durationMs }: Sample, hourCount: number): number | null {
+export function getCatchRate(
+  { fishCount, durationMs }: CatchSample,
+  hourCount: number,
+): number | null {
   return durationMs > 0 ? (fishCount * hourCount * MS_PER_HOUR) / durationMs : null;
 }
 
-export function isSmallSample({ fishCount }: Sample): boolean {
+export function isSmallSample({ fishCount }: CatchSample): boolean {
   return fishCount < MIN_RELIABLE_FISH_COUNT;
 }
 

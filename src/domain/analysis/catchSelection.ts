@@ -4,7 +4,7 @@ import { defineEnum } from '../validation/fields';
 import { analysisFilterSchema } from './analysisFilter';
 
 /** The parts of a rod's set-up. A catch records each of them, and so does its rod's state. */
-export const SETUP_DIMENSIONS = ['bait', 'rig', 'hotspot'] as const;
+const SETUP_DIMENSIONS = ['bait', 'rig', 'hotspot'] as const;
 export type SetupDimension = (typeof SETUP_DIMENSIONS)[number];
 
 /** The dimensions whose value is stored in the row of a catch. */

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { sub } from 'date-fns/sub';
 
 import type { Range } from '../numbers/range';
-import type { Session } from '../session/session';
+import type { SessionTimes } from '../session/session';
 import {
   getInstantMs,
   getLocalDate,
@@ -78,7 +78,7 @@ export function isInDateRange(timestamp: Timestamp, dateRange: DateRange | null)
 /** The instants at which `dateRange` starts and ends, at the UTC offsets that `session` recorded. */
 export function getInstantRangeMs(
   dateRange: DateRange | null,
-  { startAt, endAt }: Pick<Session, 'startAt' | 'endAt'>,
+  { startAt, endAt }: SessionTimes,
 ): Range {
   if (dateRange === null) return { min: -Infinity, max: Infinity };
   const getMidnightMs = (date: LocalDate, offsetSource: Timestamp) =>

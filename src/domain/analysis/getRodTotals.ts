@@ -1,7 +1,7 @@
 import type { Timeline } from '../entries/timeline';
 import { getCatchSetup } from '../rods/getCatchSetup';
 import { applyRodEntry, createRodState, type RodState } from '../rods/getRodState';
-import { getSessionEndMs, type Session } from '../session/session';
+import { getSessionEndMs, type SessionTimes } from '../session/session';
 import { getInstantMs } from '../time/timestamp';
 import type { SetupDimension } from './catchSelection';
 import { getInstantRangeMs, getOverlapMs, isInDateRange, type DateRange } from './dateRange';
@@ -9,7 +9,7 @@ import { MISSING_VALUE } from './groupTotals';
 
 /** The entries of one rod in one session. */
 export interface RodTimeline {
-  session: Pick<Session, 'startAt' | 'endAt'>;
+  session: SessionTimes;
   rodNo: number;
   entries: Timeline;
 }

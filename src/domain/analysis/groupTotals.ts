@@ -1,3 +1,5 @@
+import { groupBy } from '../collections/groupBy';
+import { getSum } from '../numbers/getSum';
 import { normalizeText } from '../text/normalizeText';
 
 /** The value of a dimension that a catch or a rod has no record of. */
@@ -37,16 +39,13 @@ function sumFigure(
   totals: readonly ValueTotal[],
   name: Exclude<keyof ValueTotal, 'value'>,
 ): number {
-  return totals.reduce((sum, total) => sum + (total[name] ?? 0), 0);
+  return getSum(totals.map((total) => total[name] ?? 0));
 }
 
 /** Returns one label for each list of `labelLists`. */
 function selectDistinctLabels(labelLists: readonly string[][]): string[] {
-  const useCounts = new Map<string, number>();
-  for (const text of labelLists.flat().map(normalizeText)) {
-    useCounts.set(text, (useCounts.get(text) ?? 0) + 1);
-  }
-  const isUnique = (label: string) => useCounts.get(normalizeText(label)) === 1;
+  const labelsByKey = groupBy(labelLists.flat(), normalizeText);
+  const isUnique = (label: string) => labelsByKey.get(normalizeText(label))?.length === 1;
   return labelLists.map((labels) => labels.find(isUnique) ?? labels[labels.length - 1]);
 }
 

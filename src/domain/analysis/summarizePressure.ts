@@ -1,5 +1,5 @@
 import type { PressureTrend } from '../weather/pressureTrend';
-import type { Sample } from './catchRate';
+import type { CatchSample } from './catchRate';
 import type { PressureSample } from './pressureSamples';
 
 /** Dots closer than this overlap on a phone's screen. */
@@ -15,7 +15,7 @@ export interface PressureDot {
 
 export interface PressureSummary {
   dots: PressureDot[];
-  totalsByTrend: Record<PressureTrend, Sample>;
+  totalsByTrend: Record<PressureTrend, CatchSample>;
   /** The number of catches that lie in no interval. */
   unmatchedFishCount: number;
 }

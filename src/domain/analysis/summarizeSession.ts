@@ -1,6 +1,7 @@
 import type { Timeline } from '../entries/timeline';
 import type { WeatherEntry } from '../entries/weatherEntry';
 import type { Hotspot } from '../hotspots/hotspot';
+import { getSum } from '../numbers/getSum';
 import { getSessionTotals, type SessionTotals } from '../session/getSessionTotals';
 import type { Session } from '../session/session';
 import { deduplicateTexts } from '../text/normalizeText';
@@ -47,7 +48,7 @@ export function summarizeSession(
   return {
     totals: getSessionTotals(session, timeline),
     feedingCount: feedings.length,
-    feedKg: feedings.reduce((sumKg, { quantityKg }) => sumKg + (quantityKg ?? 0), 0),
+    feedKg: getSum(feedings.map(({ quantityKg }) => quantityKg ?? 0)),
     feedNames: deduplicateTexts(feedings.map(({ baitDesc }) => baitDesc)),
     baitGroups: groupValues(
       catches.map(({ bait }) => bait),

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { Diary } from '../diary/diary';
 import { MAX_READINGS_PER_SWIM } from '../readings/reading';
 import { BackupError } from './BackupError';
@@ -8,12 +9,9 @@ export function assertDiaryLimits({ sessions, swims, readings }: Diary): void {
     throw new BackupError({ type: 'multipleActiveSessions' });
   }
 
-  const readingCountsBySwimId = new Map<string, number>();
-  for (const { swimId } of readings) {
-    readingCountsBySwimId.set(swimId, (readingCountsBySwimId.get(swimId) ?? 0) + 1);
-  }
+  const readingsBySwimId = groupBy(readings, ({ swimId }) => swimId);
   for (const swim of swims) {
-    const readingCount = readingCountsBySwimId.get(swim.id) ?? 0;
+    const readingCount = readingsBySwimId.get(swim.id)?.length ?? 0;
     if (readingCount > MAX_READINGS_PER_SWIM) {
       throw new BackupError({ type: 'tooManyReadings', swimName: swim.name, readingCount });
     }

@@ -1,4 +1,5 @@
 import { TABLE_NAMES, type Diary, type TableName } from '../diary/diary';
+import { getSum } from '../numbers/getSum';
 
 export type RowCounts = Record<TableName, number>;
 
@@ -11,7 +12,7 @@ export function createRowCounts(getRowCount: (tableName: TableName) => number): 
 }
 
 export function getTotalRowCount(rowCounts: RowCounts): number {
-  return TABLE_NAMES.reduce((total, tableName) => total + rowCounts[tableName], 0);
+  return getSum(TABLE_NAMES.map((tableName) => rowCounts[tableName]));
 }
 
 export function countDiary(diary: Diary): DiaryCounts {

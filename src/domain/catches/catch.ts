@@ -54,3 +54,8 @@ export const catchSchema = object({
 });
 
 export type Catch = InferType<typeof catchSchema>;
+
+/** True for a tallied catch that has not been given a weight, a photo or a note. */
+export function isTallyWithoutDetails({ isTallied, weightKg, photoPath, note }: Catch): boolean {
+  return isTallied && weightKg === null && photoPath === null && note === null;
+}

@@ -1,15 +1,19 @@
-import { getSessionEndMs, type Session } from '../session/session';
-import { formatClockTime, formatDate } from '../time/formatTime';
-import { addMilliseconds, getInstantMs, MS_PER_MINUTE, type Timestamp } from '../time/timestamp';
-
-type SessionTimes = Pick<Session, 'startAt' | 'endAt'>;
+import { getSessionEndMs, type SessionTimes } from '../session/session';
+import { formatDateAndTime } from '../time/formatTime';
+import {
+  addMilliseconds,
+  getInstantMs,
+  isAfter,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '../time/timestamp';
 
 /**
  * Returns `now`, or the session's start when the device clock has been set back before it.
  * Use it for the time of an entry that is logged in an active session.
  */
 export function getCurrentEntryTime(session: SessionTimes, now: Timestamp): Timestamp {
-  return getInstantMs(now) < getInstantMs(session.startAt) ? session.startAt : now;
+  return isAfter(session.startAt, now) ? session.startAt : now;
 }
 
 /**
@@ -27,13 +31,12 @@ export function getEntryTimeError(
   session: SessionTimes | null,
   now: Timestamp,
 ): string | null {
-  const atMs = getInstantMs(at);
-  if (session === null) return atMs > getInstantMs(now) ? 'The time cannot be in the future' : null;
+  if (session === null) return isAfter(at, now) ? 'The time cannot be in the future' : null;
 
+  const atMs = getInstantMs(at);
   const endMs = getSessionEndMs(session, getInstantMs(getCurrentEntryTime(session, now)));
   if (atMs >= getInstantMs(session.startAt) && atMs <= endMs) return null;
 
-  const formatLimit = (limit: Timestamp) => `${formatDate(limit, now)} ${formatClockTime(limit)}`;
-  const end = session.endAt === null ? 'now' : formatLimit(session.endAt);
-  return `Choose a time between ${formatLimit(session.startAt)} and ${end}`;
+  const end = session.endAt === null ? 'now' : formatDateAndTime(session.endAt, now);
+  return `Choose a time between ${formatDateAndTime(session.startAt, now)} and ${end}`;
 }

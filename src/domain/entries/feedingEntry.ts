@@ -10,7 +10,7 @@ import {
 } from '../validation/fields';
 import { entryFields } from './entryFields';
 
-export const FEEDING_METHODS = [
+const FEEDING_METHODS = [
   'spod',
   'spomb',
   'pva',

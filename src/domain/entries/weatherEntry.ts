@@ -5,8 +5,13 @@ import { defineNote, defineOptionalEnum, defineOptionalNumber } from '../validat
 import { entryFields } from './entryFields';
 
 export const WIND_DIRECTIONS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+export type WindDirection = (typeof WIND_DIRECTIONS)[number];
+
 export const WIND_STRENGTHS = ['calm', 'light', 'moderate', 'strong'] as const;
+export type WindStrength = (typeof WIND_STRENGTHS)[number];
+
 export const SKY_CONDITIONS = ['clear', 'cloudy', 'rain', 'fog', 'snow'] as const;
+export type SkyCondition = (typeof SKY_CONDITIONS)[number];
 
 export const AIR_TEMPERATURE_RANGE_C: Range = { min: -40, max: 55 };
 export const WATER_TEMPERATURE_RANGE_C: Range = { min: -2, max: 40 };

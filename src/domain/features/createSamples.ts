@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import { convertToPoint, type Point } from '../geometry/position';
 import { getMedian } from '../numbers/getMedian';
 import { BOTTOM_TYPES, type BottomType, type Reading } from '../readings/reading';
@@ -16,11 +17,7 @@ function getMostFrequentBottom(readings: readonly SurveyReading[]): BottomType {
 
 /** Merges repeated casts, and sorts by angle and wraps so that input order has no effect. */
 export function createSamples(readings: readonly SurveyReading[], wrapLengthM: number): Sample[] {
-  const readingsByPosition = new Map<string, SurveyReading[]>();
-  for (const reading of readings) {
-    const key = `${reading.angleDeg} ${reading.wraps}`;
-    readingsByPosition.set(key, [...(readingsByPosition.get(key) ?? []), reading]);
-  }
+  const readingsByPosition = groupBy(readings, ({ angleDeg, wraps }) => `${angleDeg} ${wraps}`);
   return [...readingsByPosition.values()]
     .map((repeatedReadings) => {
       const { angleDeg, wraps } = repeatedReadings[0];

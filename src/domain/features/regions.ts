@@ -1,4 +1,5 @@
 import { getDistanceM, type Point } from '../geometry/position';
+import { getMean } from '../numbers/getMean';
 import type { Sample } from './createSamples';
 import { NEIGHBOURHOOD_RADIUS_M } from './reliefFeature';
 
@@ -91,8 +92,8 @@ export function findCentralIndex(
   candidateIndices = region,
 ): number {
   const centroid = {
-    xM: region.reduce((sum, index) => sum + samples[index].xM, 0) / region.length,
-    yM: region.reduce((sum, index) => sum + samples[index].yM, 0) / region.length,
+    xM: getMean(region.map((index) => samples[index].xM)),
+    yM: getMean(region.map((index) => samples[index].yM)),
   };
   return candidateIndices.reduce((bestIndex, index) =>
     getDistanceM(samples[index], centroid) < getDistanceM(samples[bestIndex], centroid)

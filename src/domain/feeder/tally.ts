@@ -1,4 +1,4 @@
-import type { Species } from '../catches/catch';
+import { isTallyWithoutDetails, type Species } from '../catches/catch';
 import type { EntryDraft } from '../entries/EntryDraft';
 import type { Timeline, TimelineEntry } from '../entries/timeline';
 import { getCatchSetup } from '../rods/getCatchSetup';
@@ -49,7 +49,5 @@ export function listPadSpecies(timeline: Timeline, rankedSpecies: readonly Speci
 export function findUndoableEntry(timeline: Timeline): TimelineEntry | null {
   const entry = timeline.at(-1);
   if (entry?.kind === 'rod') return entry.type === 'cast' && entry.note === null ? entry : null;
-  if (entry?.kind !== 'catch' || !entry.isTallied) return null;
-  const hasDetails = entry.weightKg !== null || entry.photoPath !== null || entry.note !== null;
-  return hasDetails ? null : entry;
+  return entry?.kind === 'catch' && isTallyWithoutDetails(entry) ? entry : null;
 }

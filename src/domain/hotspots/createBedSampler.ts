@@ -1,4 +1,5 @@
 import { convertToPoint, getDistanceM, type PolarPosition } from '../geometry/position';
+import { getMean } from '../numbers/getMean';
 import type { BottomType, Reading } from '../readings/reading';
 import { createDepthEstimator } from '../relief/createDepthEstimator';
 import type { InterpolationMethod } from '../settings/settings';
@@ -20,10 +21,6 @@ export interface BedSample {
 
 export type BedSampler = (position: PolarPosition) => BedSample;
 
-function getMeanDepthM(readings: readonly Reading[]): number {
-  return readings.reduce((sum, { depthM }) => sum + depthM, 0) / readings.length;
-}
-
 /** `readings` are in insertion order. */
 export function createBedSampler(
   readings: readonly Reading[],
@@ -43,7 +40,10 @@ export function createBedSampler(
     const surfaceDepthM = estimateDepthM(point);
     return {
       surfaceDepthM,
-      depthM: coincidentReadings.length > 0 ? getMeanDepthM(coincidentReadings) : surfaceDepthM,
+      depthM:
+        coincidentReadings.length > 0
+          ? getMean(coincidentReadings.map(({ depthM }) => depthM))
+          : surfaceDepthM,
       isApproximate: coincidentReadings.every(
         ({ sinkDurationSeconds }) => sinkDurationSeconds !== null,
       ),

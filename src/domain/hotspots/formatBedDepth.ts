@@ -1,4 +1,4 @@
-import { formatLength } from '../units/formatLength';
+import { formatDepth } from '../units/formatLength';
 import type { LengthUnit } from '../units/units';
 import type { BedSample } from './createBedSampler';
 
@@ -7,7 +7,5 @@ export function formatBedDepth(
   { depthM, isApproximate }: BedSample,
   lengthUnit: LengthUnit,
 ): string {
-  if (depthM === null) return 'Not plumbed';
-  const depth = formatLength(depthM, lengthUnit);
-  return isApproximate ? `≈ ${depth}` : depth;
+  return depthM === null ? 'Not plumbed' : formatDepth(depthM, isApproximate, lengthUnit);
 }

@@ -1,5 +1,5 @@
 import type { BottomType } from '../readings/reading';
-import { normalizeText } from '../text/normalizeText';
+import { createUniqueName } from '../text/createUniqueName';
 import type { Hotspot } from './hotspot';
 
 const LABELS_BY_BOTTOM: Record<BottomType, string> = {
@@ -16,14 +16,10 @@ export function suggestHotspotLabel(bottom: BottomType | null): string {
 }
 
 /** Returns `label`, or "`label` 2", "`label` 3"… when one of `hotspots` already has it. */
-export function makeLabelUnique(
+export function createUniqueLabel(
   label: string,
   hotspots: readonly Pick<Hotspot, 'label'>[],
 ): string {
-  const usedKeys = new Set(hotspots.map((hotspot) => normalizeText(hotspot.label)));
-  let uniqueLabel = label;
-  for (let suffix = 2; usedKeys.has(normalizeText(uniqueLabel)); suffix++) {
-    uniqueLabel = `${label} ${suffix}`;
-  }
-  return uniqueLabel;
+  const existingLabels = hotspots.map((hotspot) => hotspot.label);
+  return createUniqueName(label, existingLabels);
 }

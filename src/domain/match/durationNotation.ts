@@ -1,8 +1,7 @@
 import { formatDecimal } from '../numbers/formatDecimal';
 import { formatDuration } from '../time/formatDuration';
 import { MS_PER_MINUTE } from '../time/timestamp';
-import type { NumberNotation } from '../units/numberNotation';
-import { parseDecimal } from '../units/parseDecimal';
+import { parseCompoundTexts, type NumberNotation } from '../units/numberNotation';
 
 const MINUTES_PER_HOUR = 60;
 
@@ -16,8 +15,9 @@ export const DURATION_NOTATION: NumberNotation = {
     formatDecimal(durationMinutes % MINUTES_PER_HOUR, 2),
   ],
   parseTexts(texts) {
-    if (texts.join('').trim() === '') return null;
-    const [hours, minutes] = texts.map((text) => parseDecimal(text.trim() || '0') ?? NaN);
+    const values = parseCompoundTexts(texts);
+    if (values === null) return null;
+    const [hours, minutes] = values;
     return hours >= 0 && minutes >= 0 ? Math.round(hours * MINUTES_PER_HOUR + minutes) : NaN;
   },
 };

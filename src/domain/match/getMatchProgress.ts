@@ -2,7 +2,7 @@ import type { Session } from '../session/session';
 import { getInstantMs, MS_PER_SECOND } from '../time/timestamp';
 import type { Match } from './match';
 
-export interface MatchProgress {
+interface MatchProgress {
   phase: 'pending' | 'running' | 'finished';
   /** The time until the next phase, rounded up so that it is 0 only when finished. */
   remainingMs: number;

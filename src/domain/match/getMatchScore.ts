@@ -1,9 +1,10 @@
 import type { Timeline } from '../entries/timeline';
+import { getSum } from '../numbers/getSum';
 import { isInRange } from '../numbers/range';
 import { getTotalWeightKg } from '../session/getTotalWeightKg';
 import type { Session } from '../session/session';
 import { getInstantMs } from '../time/timestamp';
-import { listFishWeightsKg, sumWeightsKg } from './fishWeights';
+import { listFishWeightsKg } from './listFishWeightsKg';
 import type { Match } from './match';
 
 export interface MatchScore {
@@ -35,11 +36,11 @@ export function getMatchScore(
   };
 
   if (match.bestFishCount === null) {
-    const scoreKg = getTotalWeightKg(session, sumWeightsKg(weightsKg));
+    const scoreKg = getTotalWeightKg(session, getSum(weightsKg));
     return { ...counts, scoreKg, bestWeightsKg: [], thresholdKg: null };
   }
 
   const bestWeightsKg = weightsKg.slice(0, match.bestFishCount);
   const thresholdKg = bestWeightsKg.at(match.bestFishCount - 1) ?? null;
-  return { ...counts, scoreKg: sumWeightsKg(bestWeightsKg), bestWeightsKg, thresholdKg };
+  return { ...counts, scoreKg: getSum(bestWeightsKg), bestWeightsKg, thresholdKg };
 }

@@ -5,6 +5,7 @@ import {
   sessionSchema,
   type Discipline,
   type Session,
+  type SessionTimes,
 } from '../session/session';
 import { addMilliseconds, getInstantMs, MS_PER_MINUTE, type Timestamp } from '../time/timestamp';
 import { defineNumber, defineOptionalTimestamp } from '../validation/fields';
@@ -51,7 +52,7 @@ export function getMatch(session: MatchFields & Pick<Session, 'startAt'>): Match
 }
 
 /** The match fields of sessionSchema, with a required duration and a start within `session`. */
-export function createMatchSchema({ startAt, endAt }: Pick<Session, 'startAt' | 'endAt'>) {
+export function createMatchSchema({ startAt, endAt }: SessionTimes) {
   return object({
     matchDurationMinutes: defineNumber(MATCH_DURATION_RANGE_MINUTES).required(
       'Enter how long the match lasts',

@@ -3,7 +3,7 @@ import { boolean, object } from 'yup';
 import type { Timeline } from '../entries/timeline';
 import { KEEPNET_WEIGHT_RANGE_KG, type Session } from '../session/session';
 import { defineNumber } from '../validation/fields';
-import { listFishWeightsKg } from './fishWeights';
+import { listFishWeightsKg } from './listFishWeightsKg';
 
 /** Absorbs the floating-point error of a sum of converted weights. */
 const WEIGHT_TOLERANCE_KG = 1e-6;

@@ -1,9 +1,8 @@
 import { clampToRange, type Range } from './range';
+import { removeRoundingError } from './removeRoundingError';
 
 /** A value within this fraction of a step from a multiple of the step counts as that multiple. */
 const STEP_TOLERANCE = 1e-6;
-/** Removes binary rounding error, so that 24 × 0.1 is stored as 2.4. */
-const SIGNIFICANT_DIGITS = 12;
 
 export interface StepResult {
   value: number;
@@ -26,7 +25,7 @@ export function applySteps(
     stepCount > 0
       ? Math.floor(value / step + STEP_TOLERANCE)
       : Math.ceil(value / step - STEP_TOLERANCE);
-  const target = Number(((startIndex + stepCount) * step).toPrecision(SIGNIFICANT_DIGITS));
+  const target = removeRoundingError((startIndex + stepCount) * step);
   const clamped = clampToRange(target, range);
   if (clamped === target) return { value: target, limit: null };
   return { value: clamped, limit: clamped === range.max ? 'max' : 'min' };

@@ -11,7 +11,7 @@ const MIN_PLOT_HEIGHT = 60;
 const TICK_INTERVALS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
 const MIN_TICK_SPACING = { distance: 48, depth: 28 };
 
-export interface AxisTick {
+interface AxisTick {
   /** In the displayed unit. */
   value: number;
   /** In dp, along the axis. */

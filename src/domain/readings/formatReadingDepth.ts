@@ -1,4 +1,4 @@
-import { formatLength } from '../units/formatLength';
+import { formatDepth } from '../units/formatLength';
 import type { LengthUnit } from '../units/units';
 import type { Reading } from './reading';
 
@@ -7,6 +7,5 @@ export function formatReadingDepth(
   reading: Pick<Reading, 'depthM' | 'sinkDurationSeconds'>,
   lengthUnit: LengthUnit,
 ): string {
-  const depth = formatLength(reading.depthM, lengthUnit);
-  return reading.sinkDurationSeconds === null ? depth : `≈ ${depth}`;
+  return formatDepth(reading.depthM, reading.sinkDurationSeconds !== null, lengthUnit);
 }

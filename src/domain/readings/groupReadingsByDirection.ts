@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/groupBy';
 import type { Reading } from './reading';
 
 interface DirectionGroup {
@@ -10,11 +11,6 @@ export function groupReadingsByDirection(readings: readonly Reading[]): Directio
   const sortedReadings = [...readings].sort(
     (first, second) => first.angleDeg - second.angleDeg || first.wraps - second.wraps,
   );
-  const groups: DirectionGroup[] = [];
-  for (const reading of sortedReadings) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.angleDeg === reading.angleDeg) lastGroup.readings.push(reading);
-    else groups.push({ angleDeg: reading.angleDeg, readings: [reading] });
-  }
-  return groups;
+  const readingsByAngle = groupBy(sortedReadings, ({ angleDeg }) => angleDeg);
+  return [...readingsByAngle].map(([angleDeg, group]) => ({ angleDeg, readings: group }));
 }

@@ -11,7 +11,7 @@ const LENGTH_MODE_DISTANCE_STEPS: Record<LengthUnit, number> = { m: 0.5, ft: 1 }
 
 export type SwimMeasurement = Pick<Swim, 'wrapLengthM' | 'distanceMode'>;
 
-export interface StepScale {
+interface StepScale {
   /** In the displayed unit. */
   step: number;
   /** displayed value = stored value × displayFactor */

@@ -1,6 +1,6 @@
 import { RIG_PATTERN_GUIDES } from '../../data/rigPatterns';
 import { DISCIPLINES } from '../session/session';
-import { createUniqueRigName } from './createUniqueRigName';
+import { createUniqueName } from '../text/createUniqueName';
 import { getPatternComponents } from './getPatternComponents';
 import { pickRigComponents } from './pickRigComponents';
 import { RIG_PATTERNS } from './rigComponents';
@@ -17,13 +17,13 @@ export function getNewTemplateValues(
   const original = templates.find(({ id }) => id === parameters.originalId);
   if (original) {
     const { discipline, note } = original;
-    const name = createUniqueRigName(original.name, existingNames);
+    const name = createUniqueName(original.name, existingNames);
     return { ...pickRigComponents(original), name, discipline, note };
   }
   const pattern = RIG_PATTERNS.find((candidate) => candidate === parameters.pattern);
   if (pattern) {
     const { label, discipline } = RIG_PATTERN_GUIDES[pattern];
-    const name = createUniqueRigName(label, existingNames);
+    const name = createUniqueName(label, existingNames);
     return { ...getPatternComponents(pattern), name, discipline };
   }
   return { discipline: DISCIPLINES.find((candidate) => candidate === parameters.discipline) };

@@ -1,4 +1,5 @@
 import type { Species } from '../catches/catch';
+import { groupBy } from '../collections/groupBy';
 import type { Timeline } from '../entries/timeline';
 
 export interface SpeciesCount {
@@ -8,12 +9,8 @@ export interface SpeciesCount {
 
 /** The most numerous species first. */
 export function countSpecies(timeline: Timeline): SpeciesCount[] {
-  const countsBySpecies = new Map<Species, number>();
-  for (const entry of timeline) {
-    if (entry.kind !== 'catch') continue;
-    countsBySpecies.set(entry.species, (countsBySpecies.get(entry.species) ?? 0) + 1);
-  }
-  return [...countsBySpecies]
-    .map(([species, fishCount]) => ({ species, fishCount }))
+  const catches = timeline.filter((entry) => entry.kind === 'catch');
+  return [...groupBy(catches, ({ species }) => species)]
+    .map(([species, group]) => ({ species, fishCount: group.length }))
     .sort((a, b) => b.fishCount - a.fishCount);
 }

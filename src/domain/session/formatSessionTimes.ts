@@ -1,11 +1,6 @@
-import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
-
-import { formatClockTime, formatDate, formatDay } from '../time/formatTime';
+import { formatClockTime, formatDate, formatDay, formatWeekdayAndTime } from '../time/formatTime';
 import { getLocalDate, type Timestamp } from '../time/timestamp';
-import type { Session } from './session';
-
-type SessionTimes = Pick<Session, 'startAt' | 'endAt'>;
+import type { SessionTimes } from './session';
 
 /** "Sat 12 Oct" for one day, "12 Oct – 14 Oct" for several. */
 export function formatSessionDates({ startAt, endAt }: SessionTimes, now: Timestamp): string {
@@ -20,17 +15,4 @@ export function formatSessionTimes({ startAt, endAt }: SessionTimes): string {
   if (endAt === null) return `Since ${formatWeekdayAndTime(startAt)}`;
   const isOneDay = getLocalDate(startAt) === getLocalDate(endAt);
   return [startAt, endAt].map(isOneDay ? formatClockTime : formatWeekdayAndTime).join(' – ');
-}
-
-/** "October 2027" */
-export function formatMonth(timestamp: Timestamp): string {
-  return formatRecordedDate(timestamp, 'MMMM yyyy');
-}
-
-function formatWeekdayAndTime(timestamp: Timestamp): string {
-  return `${formatRecordedDate(timestamp, 'EEE')} ${formatClockTime(timestamp)}`;
-}
-
-function formatRecordedDate(timestamp: Timestamp, pattern: string): string {
-  return format(parseISO(getLocalDate(timestamp)), pattern);
 }

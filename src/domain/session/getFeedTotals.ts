@@ -1,4 +1,6 @@
+import { groupBy } from '../collections/groupBy';
 import type { Timeline } from '../entries/timeline';
+import { getSum } from '../numbers/getSum';
 
 export interface FeedTotal {
   /** Null for the feedings that name no hotspot. */
@@ -13,17 +15,13 @@ export interface FeedTotal {
 /** One total per hotspot, the largest quantityKg first. */
 export function getFeedTotals(timeline: Timeline): FeedTotal[] {
   const feedings = timeline.filter((entry) => entry.kind === 'feeding');
-  const hotspotIds = new Set(feedings.map(({ hotspotId }) => hotspotId));
-  return [...hotspotIds]
-    .map((hotspotId) => {
-      const entries = feedings.filter((entry) => entry.hotspotId === hotspotId);
-      return {
-        hotspotId,
-        feedingCount: entries.length,
-        unweighedFeedingCount: entries.filter(({ quantityKg }) => quantityKg === null).length,
-        feedCastCount: entries.reduce((sum, entry) => sum + (entry.feedCastCount ?? 0), 0),
-        quantityKg: entries.reduce((sum, entry) => sum + (entry.quantityKg ?? 0), 0),
-      };
-    })
+  return [...groupBy(feedings, ({ hotspotId }) => hotspotId)]
+    .map(([hotspotId, entries]) => ({
+      hotspotId,
+      feedingCount: entries.length,
+      unweighedFeedingCount: entries.filter(({ quantityKg }) => quantityKg === null).length,
+      feedCastCount: getSum(entries.map(({ feedCastCount }) => feedCastCount ?? 0)),
+      quantityKg: getSum(entries.map(({ quantityKg }) => quantityKg ?? 0)),
+    }))
     .sort((a, b) => b.quantityKg - a.quantityKg);
 }

@@ -1,4 +1,5 @@
 import type { Timeline } from '../entries/timeline';
+import { getSum } from '../numbers/getSum';
 import { getTotalWeightKg } from './getTotalWeightKg';
 import type { Session } from './session';
 
@@ -22,7 +23,7 @@ export function getSessionTotals(
   const catches = timeline.filter((entry) => entry.kind === 'catch');
   const lostFish = timeline.filter((entry) => entry.kind === 'rod' && entry.type === 'lost_fish');
   const weightsKg = catches.flatMap(({ weightKg }) => weightKg ?? []);
-  const weighedFishKg = weightsKg.reduce((sumKg, weightKg) => sumKg + weightKg, 0);
+  const weighedFishKg = getSum(weightsKg);
   const hasWeighedFish = weightsKg.length > 0;
   return {
     fishCount: catches.length,

@@ -1,3 +1,4 @@
+import { isTallyWithoutDetails } from '../catches/catch';
 import type { Timeline, TimelineEntry } from '../entries/timeline';
 import { applyRodEntry, createRodState, type RodState } from '../rods/getRodState';
 import { getLocalDate, type LocalDate } from '../time/timestamp';
@@ -27,8 +28,7 @@ export function findRecastIds(timeline: Timeline): Set<string> {
 /** An entry with a weight, a photo or a note is not foldable, because a run would hide it. */
 function isFoldable(entry: TimelineEntry, recastIds: ReadonlySet<string>): boolean {
   if (entry.kind === 'rod') return recastIds.has(entry.id) && entry.note === null;
-  if (entry.kind !== 'catch' || !entry.isTallied) return false;
-  return entry.weightKg === null && entry.photoPath === null && entry.note === null;
+  return entry.kind === 'catch' && isTallyWithoutDetails(entry);
 }
 
 function groupAdjacent(

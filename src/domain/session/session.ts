@@ -52,6 +52,8 @@ export const sessionSchema = object({
 
 export type Session = InferType<typeof sessionSchema>;
 
+export type SessionTimes = Pick<Session, 'startAt' | 'endAt'>;
+
 export interface SessionWithLocation extends Session {
   swimName: string;
   venueId: string;
@@ -63,9 +65,6 @@ export function getSessionEndMs(session: Pick<Session, 'endAt'>, nowMs: number):
   return session.endAt === null ? nowMs : getInstantMs(session.endAt);
 }
 
-export function getSessionDurationMs(
-  session: Pick<Session, 'startAt' | 'endAt'>,
-  nowMs: number,
-): number {
+export function getSessionDurationMs(session: SessionTimes, nowMs: number): number {
   return getSessionEndMs(session, nowMs) - getInstantMs(session.startAt);
 }

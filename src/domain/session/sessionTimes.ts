@@ -1,17 +1,15 @@
 import type { Timeline } from '../entries/timeline';
-import { formatClockTime, formatDate } from '../time/formatTime';
-import { getInstantMs, MS_PER_HOUR, MS_PER_MINUTE, type Timestamp } from '../time/timestamp';
-import type { Session } from './session';
+import { formatDateAndTime } from '../time/formatTime';
+import {
+  getInstantMs,
+  isAfter,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type Timestamp,
+} from '../time/timestamp';
+import type { Session, SessionTimes } from './session';
 
 const RESUME_WINDOW_MS = 12 * MS_PER_HOUR;
-
-function isAfter(timestamp: Timestamp, otherTimestamp: Timestamp): boolean {
-  return getInstantMs(timestamp) > getInstantMs(otherTimestamp);
-}
-
-function formatLimit(limit: Timestamp, now: Timestamp): string {
-  return `${formatDate(limit, now)} ${formatClockTime(limit)}`;
-}
 
 /** Returns `now`, unless the device clock has been set back before the start or the last entry. */
 export function getCurrentEndTime(
@@ -42,12 +40,12 @@ export function getStartTimeError(
   if (isAfter(startAt, now)) return 'The start cannot be in the future';
   const firstEntry = timeline.at(0);
   if (!firstEntry || !isAfter(startAt, firstEntry.at)) return null;
-  return `Start no later than your first entry, ${formatLimit(firstEntry.at, now)}`;
+  return `Start no later than your first entry, ${formatDateAndTime(firstEntry.at, now)}`;
 }
 
 /** Returns the message for an invalid `endAt` of an ended session, otherwise null. */
 export function getEndTimeError(
-  { startAt, endAt }: Pick<Session, 'startAt' | 'endAt'>,
+  { startAt, endAt }: SessionTimes,
   timeline: Timeline,
   now: Timestamp,
 ): string | null {
@@ -55,7 +53,7 @@ export function getEndTimeError(
   if (isAfter(endAt, now)) return 'The end cannot be in the future';
   const lastEntry = timeline.at(-1);
   if (lastEntry && isAfter(lastEntry.at, endAt)) {
-    return `End no earlier than your last entry, ${formatLimit(lastEntry.at, now)}`;
+    return `End no earlier than your last entry, ${formatDateAndTime(lastEntry.at, now)}`;
   }
   return isAfter(startAt, endAt) ? 'The end cannot be before the start' : null;
 }

@@ -12,7 +12,7 @@ import {
 } from '../validation/fields';
 import { DEFAULT_WRAP_LENGTH_M, WRAP_LENGTH_RANGE_M } from '../venues/swim';
 
-export const APPEARANCES = ['dark', 'light', 'system'] as const;
+const APPEARANCES = ['dark', 'light', 'system'] as const;
 
 export const MAP_VIEWS = ['3d', '2d', 'profile'] as const;
 export type MapView = (typeof MAP_VIEWS)[number];
@@ -25,7 +25,7 @@ export const CAST_ADVANCES_WRAPS = [-2, -1, -0.5, 0.5, 1, 2];
 
 export const SINK_RATE_RANGE_M_PER_SECOND: Range = { min: 0.1, max: 5 };
 export const VERTICAL_EXAGGERATION_RANGE: Range = { min: 1, max: 20 };
-export const CAST_INTERVAL_RANGE_MINUTES: Range = { min: 1, max: 60 };
+const CAST_INTERVAL_RANGE_MINUTES: Range = { min: 1, max: 60 };
 
 export const settingsSchema = object({
   weightUnit: defineEnum(WEIGHT_UNITS).default('kg'),

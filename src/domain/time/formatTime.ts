@@ -34,3 +34,23 @@ export function formatDay(time: Timestamp | LocalDate, now: Timestamp): string {
 export function formatDayAndTime(timestamp: Timestamp, now: Timestamp): string {
   return `${formatDay(timestamp, now)}, ${formatClockTime(timestamp)}`;
 }
+
+/** "12 Oct 15:00", with the year unless it is the year of `now`. */
+export function formatDateAndTime(timestamp: Timestamp, now: Timestamp): string {
+  return `${formatDate(timestamp, now)} ${formatClockTime(timestamp)}`;
+}
+
+/** "12 Oct 2027, 15:00" */
+export function formatFullDateAndTime(timestamp: Timestamp): string {
+  return `${formatDate(timestamp)}, ${formatClockTime(timestamp)}`;
+}
+
+/** "Sat 15:00" */
+export function formatWeekdayAndTime(timestamp: Timestamp): string {
+  return `${format(parseCalendarDate(timestamp), 'EEE')} ${formatClockTime(timestamp)}`;
+}
+
+/** "October 2027" */
+export function formatMonth(timestamp: Timestamp): string {
+  return format(parseCalendarDate(timestamp), 'MMMM yyyy');
+}

@@ -26,12 +26,12 @@ export function getInstantMs(timestamp: Timestamp): number {
   return Date.parse(timestamp);
 }
 
-export function getLocalDate(timestamp: Timestamp): LocalDate {
-  return timestamp.slice(0, 'YYYY-MM-DD'.length);
+export function isAfter(timestamp: Timestamp, otherTimestamp: Timestamp): boolean {
+  return getInstantMs(timestamp) > getInstantMs(otherTimestamp);
 }
 
-export function getLocalHour(timestamp: Timestamp): number {
-  return Number(timestamp.slice('YYYY-MM-DDT'.length, 'YYYY-MM-DDThh'.length));
+export function getLocalDate(timestamp: Timestamp): LocalDate {
+  return timestamp.slice(0, 'YYYY-MM-DD'.length);
 }
 
 export function getWallClockTime(timestamp: Timestamp): WallClockTime {

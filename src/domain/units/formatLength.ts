@@ -10,3 +10,9 @@ export function formatLengthMagnitude(lengthM: number, unit: LengthUnit): string
 export function formatLength(lengthM: number, unit: LengthUnit): string {
   return `${formatLengthMagnitude(lengthM, unit)} ${unit}`;
 }
+
+/** "2.4 m", or "≈ 2.4 m" when `isApproximate`. */
+export function formatDepth(depthM: number, isApproximate: boolean, unit: LengthUnit): string {
+  const depth = formatLength(depthM, unit);
+  return isApproximate ? `≈ ${depth}` : depth;
+}

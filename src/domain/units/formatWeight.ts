@@ -10,3 +10,8 @@ export function formatWeight(weightKg: number, unit: WeightUnit): string {
   if (ounces === 0) return `${pounds} lb`;
   return pounds === 0 ? `${ounces} oz` : `${pounds} lb ${ounces} oz`;
 }
+
+/** `formatWeight`, or a dash for a null `weightKg`. */
+export function formatOptionalWeight(weightKg: number | null, unit: WeightUnit): string {
+  return weightKg === null ? '–' : formatWeight(weightKg, unit);
+}

@@ -20,6 +20,12 @@ function isBlank(text: string): boolean {
   return text.trim() === '';
 }
 
+/** Returns null when every text is blank. Otherwise a blank text is 0, and an invalid one is NaN. */
+export function parseCompoundTexts(texts: readonly string[]): number[] | null {
+  if (texts.every(isBlank)) return null;
+  return texts.map((text) => (isBlank(text) ? 0 : (parseDecimal(text) ?? NaN)));
+}
+
 export function createDecimalNotation(unit: DisplayUnit): NumberNotation {
   return {
     symbols: [unit.symbol],
@@ -44,8 +50,9 @@ const POUNDS_AND_OUNCES_NOTATION: NumberNotation = {
     return [String(pounds), String(ounces)];
   },
   parseTexts(texts) {
-    if (texts.every(isBlank)) return null;
-    const [pounds, ounces] = texts.map((text) => (isBlank(text) ? 0 : (parseDecimal(text) ?? NaN)));
+    const values = parseCompoundTexts(texts);
+    if (values === null) return null;
+    const [pounds, ounces] = values;
     return ounces >= 0 && ounces < OUNCES_PER_POUND ? convertToKilograms({ pounds, ounces }) : NaN;
   },
 };

@@ -1,6 +1,6 @@
 import { OUNCES_PER_POUND, POUNDS_PER_KG } from './units';
 
-export interface PoundsAndOunces {
+interface PoundsAndOunces {
   pounds: number;
   ounces: number;
 }

@@ -1,9 +1,10 @@
+import { getSum } from '../numbers/getSum';
 import { getInstantMs, type Timestamp } from '../time/timestamp';
 import type { Swim } from './swim';
 import type { Venue } from './venue';
 
 /** The figures of one swim, or their aggregate over several swims. */
-export interface LocationTotals {
+interface LocationTotals {
   readingCount: number;
   hotspotCount: number;
   sessionCount: number;
@@ -29,9 +30,9 @@ export function combineTotals(totals: readonly LocationTotals[]): LocationTotals
   const sessionTimes = totals.flatMap(({ lastSessionAt }) => lastSessionAt ?? []);
   const weightsKg = totals.flatMap(({ heaviestFishKg }) => heaviestFishKg ?? []);
   return {
-    readingCount: totals.reduce((sum, { readingCount }) => sum + readingCount, 0),
-    hotspotCount: totals.reduce((sum, { hotspotCount }) => sum + hotspotCount, 0),
-    sessionCount: totals.reduce((sum, { sessionCount }) => sum + sessionCount, 0),
+    readingCount: getSum(totals.map(({ readingCount }) => readingCount)),
+    hotspotCount: getSum(totals.map(({ hotspotCount }) => hotspotCount)),
+    sessionCount: getSum(totals.map(({ sessionCount }) => sessionCount)),
     lastSessionAt: findMaximum(sessionTimes, getInstantMs),
     heaviestFishKg: weightsKg.length === 0 ? null : Math.max(...weightsKg),
   };

@@ -2,10 +2,8 @@ import { formatWraps } from '../geometry/formatPosition';
 import { WRAPS_RANGE } from '../geometry/position';
 import { CLIP_WRAPS_RANGE, type Hotspot } from '../hotspots/hotspot';
 import { isInRange } from '../numbers/range';
+import { removeRoundingError } from '../numbers/removeRoundingError';
 import type { Reading } from '../readings/reading';
-
-/** Removes binary rounding error, so that a result on a range limit stays within the range. */
-const SIGNIFICANT_DIGITS = 12;
 
 /** The rows of one swim that store wrap counts. */
 export interface SwimPositions {
@@ -20,8 +18,8 @@ export interface WrapLengthChange {
 
 /** The wrap count that gives the same distance after `change`. */
 export function convertWraps(wraps: number, change: WrapLengthChange): number {
-  const convertedWraps = (wraps * change.oldWrapLengthM) / change.newWrapLengthM;
-  return Number(convertedWraps.toPrecision(SIGNIFICANT_DIGITS));
+  // A rounding error could move a result that is on a range limit out of the range.
+  return removeRoundingError((wraps * change.oldWrapLengthM) / change.newWrapLengthM);
 }
 
 /** Recalculates every wrap count, so that distances stay the same. The results are not clamped. */

@@ -18,12 +18,20 @@ export interface PressureReading {
   pressureHpa: number;
 }
 
-export interface PressureInterval {
+interface PressureInterval {
   startMs: number;
   endMs: number;
   /** The id of the weather entry that ends the interval. */
   endEntryId: string;
   changeHpaPer3Hours: number;
+}
+
+function listPressureReadings(timeline: Timeline): PressureReading[] {
+  return timeline.flatMap((entry) =>
+    entry.kind === 'weather' && entry.pressureHpa !== null
+      ? [{ id: entry.id, instantMs: getInstantMs(entry.at), pressureHpa: entry.pressureHpa }]
+      : [],
+  );
 }
 
 export function getPressureTrend(changeHpaPer3Hours: number): PressureTrend {
@@ -57,15 +65,29 @@ export function listPressureIntervals(readings: readonly PressureReading[]): Pre
 
 /** Maps the id of each weather entry that ends an interval to the trend of that interval. */
 export function getPressureTrendsByEntryId(timeline: Timeline): Map<string, PressureTrend> {
-  const readings = timeline.flatMap((entry) =>
-    entry.kind === 'weather' && entry.pressureHpa !== null
-      ? [{ id: entry.id, instantMs: getInstantMs(entry.at), pressureHpa: entry.pressureHpa }]
-      : [],
-  );
+  const readings = listPressureReadings(timeline);
   return new Map(
     listPressureIntervals(readings).map(({ endEntryId, changeHpaPer3Hours }) => [
       endEntryId,
       getPressureTrend(changeHpaPer3Hours),
     ]),
   );
+}
+
+export interface LatestPressure {
+  pressureHpa: number;
+  trend: PressureTrend | null;
+}
+
+/** A reading within MIN_INTERVAL_MS of the previous one ends no interval, and keeps its trend. */
+export function getLatestPressure(timeline: Timeline): LatestPressure | null {
+  const readings = listPressureReadings(timeline);
+  const latestReading = readings.at(-1);
+  if (!latestReading) return null;
+
+  const trendsByEntryId = getPressureTrendsByEntryId(timeline);
+  const recentTrends = readings
+    .filter(({ instantMs }) => latestReading.instantMs - instantMs < MIN_INTERVAL_MS)
+    .flatMap(({ id }) => trendsByEntryId.get(id) ?? []);
+  return { pressureHpa: latestReading.pressureHpa, trend: recentTrends.at(-1) ?? null };
 }

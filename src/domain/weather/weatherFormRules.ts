@@ -36,7 +36,7 @@ export function listEarlierWeather(
     .reverse();
 }
 
-export interface Observation<Value> {
+interface WeatherObservation<Value> {
   value: Value;
   at: Timestamp;
 }
@@ -45,7 +45,7 @@ export interface Observation<Value> {
 export function findObservation<Name extends keyof WeatherEntry>(
   earlierEntries: readonly WeatherEntry[],
   name: Name,
-): Observation<NonNullable<WeatherEntry[Name]>> | null {
+): WeatherObservation<NonNullable<WeatherEntry[Name]>> | null {
   for (const entry of earlierEntries) {
     const value = entry[name];
     if (value !== null) return { value, at: entry.at };

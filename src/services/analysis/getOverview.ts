@@ -3,6 +3,7 @@ import type { CatchGroup } from '../../domain/analysis/groupTotals';
 import { listPressureSamples } from '../../domain/analysis/pressureSamples';
 import { summarizePressure, type PressureSummary } from '../../domain/analysis/summarizePressure';
 import type { Computation } from '../../domain/computation/Computation';
+import { getSum } from '../../domain/numbers/getSum';
 import type { Timestamp } from '../../domain/time/timestamp';
 import { listSessionObservations } from '../database/analysisRepository';
 import {
@@ -38,7 +39,7 @@ export function* getOverview(
 ): Computation<Overview> {
   const sessions = listSessionObservations(database, filter);
   yield;
-  const fishCount = sessions.reduce((sum, { catches }) => sum + catches.length, 0);
+  const fishCount = getSum(sessions.map(({ catches }) => catches.length));
   const pressureSamples = sessions.flatMap((session) =>
     listPressureSamples(session, filter.dateRange, nowMs),
   );

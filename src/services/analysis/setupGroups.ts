@@ -18,7 +18,7 @@ import {
   countCatchesByValue,
   countLostFishByRig,
   listHotspotsWithLocation,
-  listSessionTimes,
+  listSessionIntervals,
 } from '../database/analysisRepository';
 import type { Database } from '../database/Database';
 import { listRigTemplates } from '../database/rigRepository';
@@ -56,7 +56,7 @@ export function* listRodTotals(
   dimension: SetupDimension,
   nowMs: number,
 ): Computation<RodTotal[]> {
-  const sessions = listSessionTimes(database, filter);
+  const sessions = listSessionIntervals(database, filter);
   const totals: RodTotal[] = [];
   for (let startIndex = 0; startIndex < sessions.length; startIndex += SESSIONS_PER_STEP) {
     const batch = sessions.slice(startIndex, startIndex + SESSIONS_PER_STEP);

@@ -1,6 +1,7 @@
 import { MAX_DOCUMENT_BYTE_COUNT } from '../../domain/backup/backup';
 import { BackupError } from '../../domain/backup/BackupError';
 import { locateBackupFiles } from '../../domain/backup/locateBackupFiles';
+import { getSum } from '../../domain/numbers/getSum';
 import type { ArchiveEntry } from '../Archiver';
 import type { FileStore } from '../FileStore';
 import type { BackupContext } from './BackupContext';
@@ -41,7 +42,7 @@ function assertSizeLimits(entries: readonly ArchiveEntry[], freeByteCount: numbe
   if (documentByteCount > MAX_DOCUMENT_BYTE_COUNT) {
     throw new BackupError({ type: 'documentTooLarge', byteCount: documentByteCount });
   }
-  const unpackedByteCount = entries.reduce((sum, entry) => sum + entry.uncompressedByteCount, 0);
+  const unpackedByteCount = getSum(entries.map((entry) => entry.uncompressedByteCount));
   const requiredByteCount =
     unpackedByteCount + documentByteCount * DATABASE_BYTES_PER_DOCUMENT_BYTE;
   if (requiredByteCount > freeByteCount) {

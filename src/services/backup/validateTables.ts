@@ -6,6 +6,7 @@ import {
 } from '../../domain/backup/createInvalidColumnFinder';
 import type { UnvalidatedTables } from '../../domain/backup/parseBackupDocument';
 import { TABLE_NAMES, type Diary, type TableName } from '../../domain/diary/diary';
+import { getSum } from '../../domain/numbers/getSum';
 import type { Database } from '../database/Database';
 import { listForeignKeys } from '../database/diaryRepository';
 import { startStep, type BackupProgressListener } from './progress';
@@ -18,7 +19,7 @@ export async function validateTables(
   tables: UnvalidatedTables,
   onProgress: BackupProgressListener,
 ): Promise<Diary> {
-  const rowCount = TABLE_NAMES.reduce((sum, tableName) => sum + tables[tableName].length, 0);
+  const rowCount = getSum(TABLE_NAMES.map((tableName) => tables[tableName].length));
   const advanceStep = await startStep('validateRows', rowCount, onProgress);
   const idsByTable = new Map<TableName, Set<unknown>>();
 

@@ -7,7 +7,7 @@ import type { Session } from '../../domain/session/session';
 import type { Database } from './Database';
 import { DIMENSION_SQL, IS_IN_DATE_RANGE_SQL, queryFiltered } from './queryFiltered';
 
-export type SessionTimes = Pick<Session, 'id' | 'startAt' | 'endAt'>;
+export type SessionInterval = Pick<Session, 'id' | 'startAt' | 'endAt'>;
 
 export function hasSeveralDisciplines(database: Database): boolean {
   return database.getAllSync('SELECT DISTINCT discipline FROM sessions LIMIT 2', []).length > 1;
@@ -17,7 +17,10 @@ export function hasCatches(database: Database, filter: AnalysisFilter): boolean 
   return queryFiltered(database, filter, 'SELECT 1 FROM filteredCatches LIMIT 1').length > 0;
 }
 
-export function listSessionTimes(database: Database, filter: AnalysisFilter): SessionTimes[] {
+export function listSessionIntervals(
+  database: Database,
+  filter: AnalysisFilter,
+): SessionInterval[] {
   return queryFiltered(database, filter, 'SELECT id, startAt, endAt FROM filteredSessions');
 }
 
@@ -66,7 +69,7 @@ export function listSessionObservations(
   database: Database,
   filter: AnalysisFilter,
 ): SessionObservations[] {
-  type Row = SessionTimes & { readingsJson: string; catchesJson: string };
+  type Row = SessionInterval & { readingsJson: string; catchesJson: string };
   return queryFiltered<Row>(
     database,
     filter,

@@ -7,12 +7,8 @@ import {
   type Timeline,
   type TimelineEntry,
 } from '../../domain/entries/timeline';
-import { deduplicateTexts } from '../../domain/text/normalizeText';
 import type { Database } from './Database';
-import { queryRows, saveRow } from './rows';
-
-/** Bounds the cost of `listRecentValues` in a large diary. */
-const RECENT_ENTRY_COUNT = 300;
+import { deleteRow, queryRows, saveRow } from './rows';
 
 function getNextSequence(database: Database, sessionId: string | null): number {
   const tableMaximums = Object.values(ENTRY_TABLE_NAMES).map(
@@ -35,6 +31,10 @@ export function saveEntry<Kind extends EntryKind>(
   return saveRow(database, ENTRY_TABLE_NAMES[kind], { ...values, sequence });
 }
 
+export function deleteEntry(database: Database, kind: EntryKind, id: string): void {
+  deleteRow(database, ENTRY_TABLE_NAMES[kind], id);
+}
+
 export function getTimeline(database: Database, sessionId: string): Timeline {
   const entries = ENTRY_KINDS.flatMap((kind) => {
     const tableName = ENTRY_TABLE_NAMES[kind];
@@ -42,23 +42,4 @@ export function getTimeline(database: Database, sessionId: string): Timeline {
     return queryRows<typeof tableName, TimelineEntry>(database, tableName, sql, [kind, sessionId]);
   });
   return sortChronologically<TimelineEntry>(entries);
-}
-
-/** The distinct values of a text column in the latest entries of `kind`, most recent first. */
-export function listRecentValues<Kind extends EntryKind>(
-  database: Database,
-  kind: Kind,
-  columnName: keyof EntryOfKind<Kind> & string,
-): string[] {
-  const rows = database.getAllSync<{ value: string }>(
-    `SELECT value FROM (
-       SELECT ${columnName} AS value, unixepoch(at) AS instant, rowid AS rowNumber
-       FROM ${ENTRY_TABLE_NAMES[kind]} ORDER BY unixepoch(at) DESC LIMIT ?
-     )
-     WHERE value IS NOT NULL
-     GROUP BY value
-     ORDER BY max(instant) DESC, max(rowNumber) DESC`,
-    [RECENT_ENTRY_COUNT],
-  );
-  return deduplicateTexts(rows.map(({ value }) => value));
 }

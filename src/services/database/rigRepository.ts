@@ -8,14 +8,14 @@ import type { Database } from './Database';
 /** Bounds the cost of the suggestion queries in a large diary. */
 const RECENT_RIG_ENTRY_COUNT = 100;
 
-export interface RigRecord {
+interface RigRecord {
   landedCount: number;
   lostCount: number;
   /** Null when no catch was weighed. */
   maxWeightKg: number | null;
 }
 
-export interface RigCatch extends Pick<Catch, 'id' | 'at' | 'species' | 'weightKg' | 'photoPath'> {
+interface RigCatch extends Pick<Catch, 'id' | 'at' | 'species' | 'weightKg' | 'photoPath'> {
   venueName: string;
 }
 
@@ -54,11 +54,11 @@ export function getRigRecord(database: Database, rigTemplateId: string): RigReco
   return record;
 }
 
-/** The latest `limit` catches on the template, newest first. */
+/** The latest `maxCount` catches on the template, newest first. */
 export function listRigCatches(
   database: Database,
   rigTemplateId: string,
-  limit: number,
+  maxCount: number,
 ): RigCatch[] {
   return database.getAllSync(
     `SELECT catches.id, at, species, weightKg, photoPath, venues.name AS venueName
@@ -68,7 +68,7 @@ export function listRigCatches(
      JOIN venues ON venues.id = swims.venueId
      WHERE rigTemplateId = ?
      ORDER BY unixepoch(at) DESC, sequence DESC LIMIT ?`,
-    [rigTemplateId, limit],
+    [rigTemplateId, maxCount],
   );
 }
 

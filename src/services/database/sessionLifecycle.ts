@@ -1,4 +1,4 @@
-import { getRodState, listRodNumbersInUse } from '../../domain/rods/getRodState';
+import { listRodStates } from '../../domain/rods/getRodState';
 import type { Session, SessionWithLocation } from '../../domain/session/session';
 import { getCurrentEndTime, isWithinResumeWindow } from '../../domain/session/sessionTimes';
 import type { Timestamp } from '../../domain/time/timestamp';
@@ -45,8 +45,7 @@ export function resumeSession(database: Database, sessionId: string, createId: (
   const session = findRow(database, 'sessions', sessionId);
   if (!session?.endAt) return;
   const timeline = getTimeline(database, session.id);
-  for (const rodNo of listRodNumbersInUse(timeline)) {
-    const { castAtMs, hotspotId } = getRodState(timeline, rodNo);
+  for (const { rodNo, castAtMs, hotspotId } of listRodStates(timeline)) {
     if (castAtMs === null) continue;
     saveEntry(database, 'rod', {
       id: createId(),

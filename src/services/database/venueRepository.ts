@@ -1,3 +1,4 @@
+import { groupBy } from '../../domain/collections/groupBy';
 import type { DependentCounts } from '../../domain/venues/describeDeletion';
 import type { Swim } from '../../domain/venues/swim';
 import type { Venue } from '../../domain/venues/venue';
@@ -31,10 +32,10 @@ export function listVenues(database: Database): Venue[] {
 
 export function listVenueSummaries(database: Database): VenueSummary[] {
   const swims = database.getAllSync<SwimSummary>(SWIM_SUMMARY_SQL, []);
-  const summaries = listVenues(database).map((venue) => {
-    const venueSwims = swims.filter(({ venueId }) => venueId === venue.id);
-    return summarizeVenue(venue, venueSwims);
-  });
+  const swimsByVenueId = groupBy(swims, ({ venueId }) => venueId);
+  const summaries = listVenues(database).map((venue) =>
+    summarizeVenue(venue, swimsByVenueId.get(venue.id) ?? []),
+  );
   return sortByRecentUse(summaries);
 }
 

@@ -7,25 +7,25 @@ import { createPerspective } from '../../../src/domain/map/orbitCamera';
 import { getSector, listArcPoints, SWIM_POINT } from '../../../src/domain/map/sector';
 import { fitViewport, projectPoint, unprojectPoint } from '../../../src/domain/map/viewport';
 import { applyZoom, scaleZoom } from '../../../src/domain/map/zoom';
+import { createNumberArbitrary } from '../../support/createNumberArbitrary';
 
 const PROPERTY_OPTIONS = { seed: 2027, numRuns: 300 };
-const createArbitraryNumber = (min, max) => fc.double({ min, max, noNaN: true });
-const arbitraryPosition = fc.record({
-  angleDeg: createArbitraryNumber(-90, 90),
-  wraps: createArbitraryNumber(0.5, 60),
+const positionArbitrary = fc.record({
+  angleDeg: createNumberArbitrary(-90, 90),
+  wraps: createNumberArbitrary(0.5, 60),
 });
-const arbitraryMap = fc.record({
-  positions: fc.array(arbitraryPosition),
-  wrapLengthM: createArbitraryNumber(1, 10),
+const mapArbitrary = fc.record({
+  positions: fc.array(positionArbitrary),
+  wrapLengthM: createNumberArbitrary(1, 10),
   size: fc.record({
-    width: createArbitraryNumber(200, 1200),
-    height: createArbitraryNumber(120, 1200),
+    width: createNumberArbitrary(200, 1200),
+    height: createNumberArbitrary(120, 1200),
   }),
 });
-const arbitraryZoom = fc.record({
-  x: createArbitraryNumber(-5000, 500),
-  y: createArbitraryNumber(-5000, 500),
-  scale: createArbitraryNumber(0.4, 12),
+const zoomArbitrary = fc.record({
+  x: createNumberArbitrary(-5000, 500),
+  y: createNumberArbitrary(-5000, 500),
+  scale: createNumberArbitrary(0.4, 12),
 });
 
 function getFittedViewport({ positions, wrapLengthM, size }) {
@@ -41,7 +41,7 @@ it('puts the landmark along +y and positive angles to the right', () => {
 
 it('round-trips angle and wraps through the screen at any viewport', () => {
   fc.assert(
-    fc.property(arbitraryPosition, arbitraryMap, arbitraryZoom, (position, map, zoom) => {
+    fc.property(positionArbitrary, mapArbitrary, zoomArbitrary, (position, map, zoom) => {
       const viewport = applyZoom(getFittedViewport(map), zoom);
       const screenPoint = projectPoint(convertToPoint(position, map.wrapLengthM), viewport);
       expect(
@@ -57,7 +57,7 @@ it('round-trips angle and wraps through the screen at any viewport', () => {
 
 it('frames the swim and every position', () => {
   fc.assert(
-    fc.property(arbitraryMap, (map) => {
+    fc.property(mapArbitrary, (map) => {
       const points = [
         SWIM_POINT,
         ...map.positions.map((position) => convertToPoint(position, map.wrapLengthM)),

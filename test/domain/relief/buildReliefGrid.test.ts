@@ -13,7 +13,7 @@ const COLLINEAR_READINGS = [
   { angleDeg: 0, wraps: 11, depthM: 3 },
   { angleDeg: 0, wraps: 12, depthM: 4 },
 ];
-const arbitraryReadings = fc.array(
+const readingsArbitrary = fc.array(
   fc.record({
     angleDeg: fc.integer({ min: -90, max: 90 }),
     wraps: fc.integer({ min: 1, max: 120 }).map((halfWraps) => halfWraps / 2),
@@ -69,7 +69,7 @@ describe('idw', () => {
 
   it('equals a plain loop over every cell and reading', () => {
     fc.assert(
-      fc.property(arbitraryReadings, (readings) => {
+      fc.property(readingsArbitrary, (readings) => {
         const grid = buildReliefGrid(readings, 3.6, 'idw');
         const expectedDepthsM = interpolateByPlainLoop(convertToSamples(readings, 3.6), grid);
         expect(grid.depthsM).toEqual(
@@ -102,7 +102,7 @@ describe('kriging', () => {
 
   it('has the same null cells as idw', () => {
     fc.assert(
-      fc.property(arbitraryReadings, (readings) => {
+      fc.property(readingsArbitrary, (readings) => {
         const getMask = (method) =>
           buildReliefGrid(readings, 3.6, method).depthsM.map((depthM) => depthM === null);
         expect(getMask('kriging')).toEqual(getMask('idw'));
@@ -113,7 +113,7 @@ describe('kriging', () => {
 
   it('stays within the depth range of the readings', () => {
     fc.assert(
-      fc.property(arbitraryReadings, (readings) => {
+      fc.property(readingsArbitrary, (readings) => {
         const readingDepthsM = readings.map(({ depthM }) => depthM);
         const depthsM = buildReliefGrid(readings, 3.6, 'kriging').depthsM.filter(
           (depthM) => depthM !== null,

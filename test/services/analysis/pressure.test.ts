@@ -1,5 +1,6 @@
 import { EMPTY_FILTER } from '../../../src/domain/analysis/analysisFilter';
 import { runComputation } from '../../../src/domain/computation/Computation';
+import { MS_PER_HOUR } from '../../../src/domain/time/timestamp';
 import { getOverview } from '../../../src/services/analysis/getOverview';
 import {
   createAnalysisDiary,
@@ -7,7 +8,6 @@ import {
   getTimeAtHour,
 } from '../../support/createAnalysisDiary';
 
-const HOUR_MS = 3_600_000;
 const NOW_HOUR = 100;
 
 /** Analyses one session from hour 0 to `endHour`. `readings` maps hours to hPa. */
@@ -44,9 +44,9 @@ it('totals the fish and hours of each trend', () => {
     endHour: 12,
   });
   expect(totalsByTrend).toEqual({
-    falling: { fishCount: 3, durationMs: 6 * HOUR_MS },
-    steady: { fishCount: 1, durationMs: 4 * HOUR_MS },
-    rising: { fishCount: 0, durationMs: 2 * HOUR_MS },
+    falling: { fishCount: 3, durationMs: 6 * MS_PER_HOUR },
+    steady: { fishCount: 1, durationMs: 4 * MS_PER_HOUR },
+    rising: { fishCount: 0, durationMs: 2 * MS_PER_HOUR },
   });
 });
 
@@ -55,17 +55,17 @@ it('extends the last trend by 3 hours, with their fish', () => {
     readings: { 0: 1012, 6: 1008 },
     catchHours: [9, 9.25],
   });
-  expect(totalsByTrend.falling).toEqual({ fishCount: 1, durationMs: 9 * HOUR_MS });
+  expect(totalsByTrend.falling).toEqual({ fishCount: 1, durationMs: 9 * MS_PER_HOUR });
 });
 
 it('ends the extension with the session', () => {
   const { totalsByTrend } = analysePressure({ readings: { 0: 1012, 6: 1008 }, endHour: 7 });
-  expect(totalsByTrend.falling.durationMs).toBe(7 * HOUR_MS);
+  expect(totalsByTrend.falling.durationMs).toBe(7 * MS_PER_HOUR);
 });
 
 it('ends the extension of an active session now', () => {
   const { totalsByTrend } = analysePressure({ readings: { 95: 1012, 98: 1008 }, endHour: null });
-  expect(totalsByTrend.falling.durationMs).toBe(5 * HOUR_MS);
+  expect(totalsByTrend.falling.durationMs).toBe(5 * MS_PER_HOUR);
 });
 
 it('counts a catch at the time of a reading once, in the later interval', () => {
@@ -88,7 +88,7 @@ it('counts only the hours and fish inside the date range', () => {
     catchHours: [20, 25],
     filter: createDateFilter('2027-05-02'),
   });
-  expect(totalsByTrend.falling).toEqual({ fishCount: 1, durationMs: 5 * HOUR_MS });
+  expect(totalsByTrend.falling).toEqual({ fishCount: 1, durationMs: 5 * MS_PER_HOUR });
 });
 
 it('forms no interval between the readings of two sessions', () => {

@@ -4,11 +4,8 @@ import { createLargeDiary } from '../../../dev/demo/createDemoSeed';
 import { exportBackup } from '../../../src/services/backup/exportBackup';
 import { createFakeClock } from '../../fakes/createFakeClock';
 import { readDocument } from '../../support/backupArchives';
-import {
-  createBackupContext,
-  exportArchive,
-  PHOTO_DIRECTORY_URI,
-} from '../../support/backupOperations';
+import { createBackupContext, exportArchive } from '../../support/backupOperations';
+import { PHOTO_DIRECTORY_URI } from '../../support/catchPhotos';
 import { TEST_NOW } from '../../support/createTestServices';
 
 let context;

@@ -5,9 +5,9 @@ import {
   createBackupContext,
   getDiarySnapshot,
   importArchive,
-  PHOTO_DIRECTORY_URI,
   stageArchive,
 } from '../../support/backupOperations';
+import { PHOTO_DIRECTORY_URI } from '../../support/catchPhotos';
 import { addEntry } from '../../support/factories';
 import { listRows } from '../../support/listRows';
 

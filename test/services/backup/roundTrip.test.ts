@@ -8,8 +8,8 @@ import {
   exportArchive,
   getDiarySnapshot,
   importArchive,
-  PHOTO_DIRECTORY_URI,
 } from '../../support/backupOperations';
+import { PHOTO_DIRECTORY_URI } from '../../support/catchPhotos';
 import { TEST_NOW } from '../../support/createTestServices';
 import { createValuesArbitrary, diaryArbitrary } from '../../support/diaryArbitrary';
 

@@ -1,13 +1,10 @@
 import { TABLE_NAMES, TABLE_SCHEMAS } from '../../../src/domain/diary/diary';
-import {
-  getTimeline,
-  listRecentValues,
-  saveEntry,
-} from '../../../src/services/database/entryRepository';
+import { getTimeline, saveEntry } from '../../../src/services/database/entryRepository';
 import { migrateDatabase } from '../../../src/services/database/migrateDatabase';
 import { deleteRow, findRow, saveRow } from '../../../src/services/database/rows';
 import { runInTransaction } from '../../../src/services/database/runInTransaction';
 import { getSettings, saveSettings } from '../../../src/services/database/settingsRepository';
+import { listRecentValues } from '../../../src/services/database/suggestionRepository';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { addEntry, addHotspot, addSession, addSwim, addVenue } from '../../support/factories';
 import { listRows } from '../../support/listRows';

@@ -5,9 +5,9 @@ import { listRecentBaits } from '../../../src/services/database/suggestionReposi
 import { createSessionFixture } from '../../support/createSessionFixture';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { addEntry, addSession } from '../../support/factories';
+import { getTestTimestamp } from '../../support/testTimes';
 
 const MAY_SESSION = { startAt: '2027-05-01T06:00:00+02:00', endAt: '2027-05-01T18:00:00+02:00' };
-const createJuneTimestamp = (clockTime) => `2027-06-01T${clockTime}:00+02:00`;
 
 // The query uses a different index above 200 earlier catches.
 describe.each([1, 201])(
@@ -69,9 +69,9 @@ describe.each([1, 201])(
 describe('listRecentBaits', () => {
   it('lists the baits of entries and catches once each, most recent first', () => {
     const { database, addSessionEntry } = createSessionFixture();
-    addSessionEntry('bait', { bait: 'Worm', at: createJuneTimestamp('11:00') });
-    addSessionEntry('catch', { bait: 'Bread', at: createJuneTimestamp('10:00') });
-    addSessionEntry('bait', { bait: 'worm', at: createJuneTimestamp('08:00') });
+    addSessionEntry('bait', { bait: 'Worm', at: getTestTimestamp('11:00') });
+    addSessionEntry('catch', { bait: 'Bread', at: getTestTimestamp('10:00') });
+    addSessionEntry('bait', { bait: 'worm', at: getTestTimestamp('08:00') });
     expect(listRecentBaits(database, 'carp')).toEqual(['Worm', 'Bread']);
   });
 
@@ -94,9 +94,9 @@ describe('findLastFeeding', () => {
     const session = addSession(database);
     const expectedFeeding = addEntry(database, 'feeding', {
       sessionId: session.id,
-      at: createJuneTimestamp('11:00'),
+      at: getTestTimestamp('11:00'),
     });
-    addEntry(database, 'feeding', { sessionId: session.id, at: createJuneTimestamp('08:00') });
+    addEntry(database, 'feeding', { sessionId: session.id, at: getTestTimestamp('08:00') });
     expect(findLastFeeding(database, session)).toEqual(expectedFeeding);
   });
 
@@ -120,8 +120,8 @@ describe('findLastFeeding', () => {
 describe('listIdeas', () => {
   it('lists ideas with and without a session, newest first', () => {
     const { database, addSessionEntry } = createSessionFixture();
-    addSessionEntry('idea', { sessionId: null, at: createJuneTimestamp('11:00') });
-    addSessionEntry('idea', { at: createJuneTimestamp('08:00') });
+    addSessionEntry('idea', { sessionId: null, at: getTestTimestamp('11:00') });
+    addSessionEntry('idea', { at: getTestTimestamp('08:00') });
     expect(listIdeas(database).map(({ venueName }) => venueName)).toEqual([null, 'North Lake']);
   });
 });

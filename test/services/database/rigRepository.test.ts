@@ -6,6 +6,7 @@ import {
 } from '../../../src/services/database/rigRepository';
 import { createTestDatabase } from '../../support/createTestDatabase';
 import { addEntry, addRigTemplate, addSession } from '../../support/factories';
+import { getTestTimestamp } from '../../support/testTimes';
 
 let database;
 let sessionId;
@@ -18,7 +19,7 @@ beforeEach(() => {
 });
 
 function addEntryAt(clockTime, kind, values) {
-  return addEntry(database, kind, { sessionId, at: `2027-06-01T${clockTime}:00+02:00`, ...values });
+  return addEntry(database, kind, { sessionId, at: getTestTimestamp(clockTime), ...values });
 }
 
 const listIds = (rows) => rows.map(({ id }) => id);

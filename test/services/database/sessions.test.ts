@@ -12,10 +12,10 @@ import {
   listSwimChoices,
 } from '../../../src/services/database/sessionRepository';
 import { createTestDatabase } from '../../support/createTestDatabase';
+import { TEST_NOW } from '../../support/createTestServices';
 import { addEntry, addSession, addSwim } from '../../support/factories';
 import { listRows } from '../../support/listRows';
 
-const NOW = '2027-06-01T15:00:00+02:00';
 const END_AT = '2027-06-01T12:00:00+02:00';
 const EARLIER_TIMES = { startAt: '2027-05-01T06:00:00+02:00', endAt: '2027-05-01T12:00:00+02:00' };
 
@@ -27,7 +27,11 @@ beforeEach(() => {
 
 describe('startSession', () => {
   function startInNewSwim() {
-    return startSession(database, { id: randomUUID(), swimId: addSwim(database).id, startAt: NOW });
+    return startSession(database, {
+      id: randomUUID(),
+      swimId: addSwim(database).id,
+      startAt: TEST_NOW,
+    });
   }
 
   it('starts the first session as a carp session', () => {
@@ -43,21 +47,21 @@ describe('startSession', () => {
   it('ends the active session at the new startAt', () => {
     const { id } = addSession(database);
     startInNewSwim();
-    expect(findSession(database, id)).toMatchObject({ status: 'ended', endAt: NOW });
+    expect(findSession(database, id)).toMatchObject({ status: 'ended', endAt: TEST_NOW });
   });
 });
 
 describe('endActiveSession after the device clock is set back', () => {
   it('ends at the last entry', () => {
-    const { sessionId, at } = addEntry(database, 'catch', { at: NOW });
+    const { sessionId, at } = addEntry(database, 'catch', { at: TEST_NOW });
     endActiveSession(database, END_AT);
     expect(findSession(database, sessionId).endAt).toBe(at);
   });
 
   it('ends a session without entries at its start', () => {
-    const { id } = addSession(database, { startAt: NOW });
+    const { id } = addSession(database, { startAt: TEST_NOW });
     endActiveSession(database, END_AT);
-    expect(findSession(database, id).endAt).toBe(NOW);
+    expect(findSession(database, id).endAt).toBe(TEST_NOW);
   });
 });
 
@@ -75,15 +79,15 @@ describe('findResumableSession', () => {
   });
 
   it('finds only the later of two recently ended sessions', () => {
-    const { id } = addSession(database, { startAt: END_AT, endAt: NOW });
+    const { id } = addSession(database, { startAt: END_AT, endAt: TEST_NOW });
     addSession(database, { endAt: END_AT });
-    expect(findResumableAt(NOW).id).toBe(id);
+    expect(findResumableAt(TEST_NOW).id).toBe(id);
   });
 
   it('finds none while a session that started earlier is active', () => {
     addSession(database, { endAt: END_AT });
     addSession(database, { startAt: EARLIER_TIMES.startAt });
-    expect(findResumableAt(NOW)).toBeNull();
+    expect(findResumableAt(TEST_NOW)).toBeNull();
   });
 });
 
@@ -136,7 +140,7 @@ describe('listEndedSessions', () => {
     const later = addSession(database, { startAt: '2027-06-01T05:30:00+01:00', endAt: END_AT });
     const earlier = addSession(database, { startAt: '2027-06-01T06:00:00+02:00', endAt: END_AT });
     addSession(database, EARLIER_TIMES);
-    addSession(database, { startAt: NOW });
+    addSession(database, { startAt: TEST_NOW });
     expect(listEndedSessions(database, 2).map(({ id }) => id)).toEqual([later.id, earlier.id]);
   });
 

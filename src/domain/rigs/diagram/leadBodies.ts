@@ -4,7 +4,7 @@ import { fillPath, strokePath, type Figure, type Vector } from './figure';
 import { createEllipsePath, repeatPath, scatterPoints } from './paths';
 
 /** A lead or feeder that is attached at the origin and extends `length` along +x. */
-export interface LeadBody {
+interface LeadBody {
   length: number;
   topY: number;
   bottomY: number;

@@ -6,7 +6,3 @@ export function listFishWeightsKg(timeline: Timeline): number[] {
     .flatMap((entry) => (entry.kind === 'catch' && entry.weightKg !== null ? [entry.weightKg] : []))
     .sort((a, b) => b - a);
 }
-
-export function sumWeightsKg(weightsKg: readonly number[]): number {
-  return weightsKg.reduce((totalKg, weightKg) => totalKg + weightKg, 0);
-}
