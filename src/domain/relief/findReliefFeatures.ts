@@ -1,5 +1,6 @@
 import { runComputation, type Computation } from '../computation/Computation';
 import { createSamples, type SurveyReading } from '../features/createSamples';
+import { findEdgeRidges } from '../features/findEdgeRidges';
 import { findHardPatches } from '../features/findHardPatches';
 import { findPeaks } from '../features/findPeaks';
 import { findSlopeBases } from '../features/findSlopeBases';
@@ -31,9 +32,10 @@ export function* computeReliefFeatures(
   const peakIndices = peaks.map(({ sampleIndex }) => sampleIndex);
   const slopeBases = findSlopeBases(samples, trend, new Set([...peakIndices, ...footprintIndices]));
   yield;
-  const hardPatches = findHardPatches(samples, [...peaks, ...slopeBases], footprintIndices);
+  const landforms = [...peaks, ...findEdgeRidges(samples, trend, peaks), ...slopeBases];
+  const hardPatches = findHardPatches(samples, landforms, footprintIndices);
 
-  return [...peaks, ...slopeBases, ...hardPatches]
+  return [...landforms, ...hardPatches]
     .sort((first, second) => getStrengthM(second) - getStrengthM(first))
     .slice(0, MAX_FEATURE_COUNT)
     .map(({ type, sampleIndex, heightM }) => {
