@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 
 import { useStores } from './useStores';
 
@@ -10,7 +10,10 @@ export function useFocusedRevision(): number {
   useFocusEffect(
     useCallback(() => {
       setRevision(revisionStore.getState());
-      return revisionStore.subscribe((nextRevision) => setRevision(nextRevision));
+      // As a transition, the re-read follows the tap's own feedback, and a closing form skips it.
+      return revisionStore.subscribe((nextRevision) =>
+        startTransition(() => setRevision(nextRevision)),
+      );
     }, [revisionStore]),
   );
   return revision;

@@ -5,6 +5,7 @@ import type { EntryFormProps } from '../entries/EntryRoute';
 import { SwitchField } from '../form/SwitchField';
 import { TextField } from '../form/TextField';
 import { WeightField } from '../form/WeightField';
+import { DeferredContent } from '../ui/DeferredContent';
 import { IconTile } from '../ui/IconTile';
 import { Notice } from '../ui/Notice';
 import { CatchPhotoField } from './CatchPhotoField';
@@ -60,19 +61,21 @@ export function CatchForm({ session, entry, rodNo }: EntryFormProps<'catch'>) {
         hint={FISH_CARE_REMINDER}
         leading={<IconTile icon="hand-heart-outline" />}
       />
-      <CatchSetupFields
-        form={form}
-        session={session}
-        timeline={timeline}
-        initialCatch={initialCatch}
-      />
-      <TextField
-        control={control}
-        name="note"
-        label="Note"
-        placeholder="The take, the fight, the hook hold"
-        multiline
-      />
+      <DeferredContent>
+        <CatchSetupFields
+          form={form}
+          session={session}
+          timeline={timeline}
+          initialCatch={initialCatch}
+        />
+        <TextField
+          control={control}
+          name="note"
+          label="Note"
+          placeholder="The take, the fight, the hook hold"
+          multiline
+        />
+      </DeferredContent>
     </EntryFormScreen>
   );
 }

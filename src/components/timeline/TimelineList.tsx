@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, useCallback, useMemo, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
@@ -17,7 +17,7 @@ import { EntryRow } from './EntryRow';
 import { RunRow } from './RunRow';
 
 /** In screen heights. FlatList's default of 21 would keep a whole match mounted. */
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 3;
 
 interface TimelineListProps {
   sessionId: string;
@@ -45,6 +45,8 @@ export function TimelineList({
     [timeline, hotspots, personalBestCatchIds, expandedRunKeys],
   );
 
+  // The rows mount just after the header, so that the screen opens at once.
+  const areRowsShown = useDeferredValue(true, false);
   const toggleRun = useCallback((runKey: string) => {
     setExpandedRunKeys((keys) =>
       keys.includes(runKey) ? keys.filter((key) => key !== runKey) : [...keys, runKey],
@@ -54,13 +56,13 @@ export function TimelineList({
   return (
     <FlatList
       testID="timeline"
-      data={items}
+      data={areRowsShown ? items : []}
       renderItem={({ item }) => (
         <TimelineRow item={item} onEntryPress={onEntryPress} onRunPress={toggleRun} />
       )}
       windowSize={RENDER_WINDOW_SIZE}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+      ListEmptyComponent={items.length === 0 ? emptyState : null}
       contentContainerStyle={styles.content}
     />
   );
