@@ -1,9 +1,8 @@
 import { getSessionDurationMs } from '../../domain/session/session';
 import { formatCount } from '../../domain/text/formatCount';
 import { formatDuration } from '../../domain/time/formatDuration';
-import { formatQuantity } from '../../domain/units/formatQuantity';
-import { formatOptionalWeight } from '../../domain/units/formatWeight';
-import { WEIGHT_DISPLAY_UNITS, type WeightUnit } from '../../domain/units/units';
+import { formatOptionalWeight, formatWeight } from '../../domain/units/formatWeight';
+import type { WeightUnit } from '../../domain/units/units';
 import type { ComparedSession } from '../../services/analysis/sessionComparison';
 import { describeConditions } from './describeConditions';
 
@@ -37,7 +36,7 @@ export function listFigures(
     {
       label: 'Feed',
       value: feedKg,
-      text: feedKg > 0 ? formatQuantity(feedKg, WEIGHT_DISPLAY_UNITS[weightUnit]) : '–',
+      text: feedKg > 0 ? formatWeight(feedKg, weightUnit) : '–',
     },
   ];
 }

@@ -3,8 +3,7 @@ import type { Hotspot } from '../../domain/hotspots/hotspot';
 import { getFeedTotals, type FeedTotal } from '../../domain/session/getFeedTotals';
 import { formatCount } from '../../domain/text/formatCount';
 import { joinParts } from '../../domain/text/joinParts';
-import { formatQuantity } from '../../domain/units/formatQuantity';
-import { WEIGHT_DISPLAY_UNITS } from '../../domain/units/units';
+import { formatWeight } from '../../domain/units/formatWeight';
 import { useSetting } from '../../hooks/useSetting';
 import { HOTSPOT_ICONS } from '../hotspots/hotspotIcons';
 import { IconTile } from '../ui/IconTile';
@@ -39,7 +38,7 @@ export function FeedTotals({ timeline, hotspots }: FeedTotalsProps) {
 }
 
 function FeedTotalRow({ total, hotspot }: { total: FeedTotal; hotspot: Hotspot | undefined }) {
-  const displayUnit = WEIGHT_DISPLAY_UNITS[useSetting('weightUnit')];
+  const weightUnit = useSetting('weightUnit');
   return (
     <ListRow
       title={hotspot?.label ?? 'No hotspot'}
@@ -57,7 +56,7 @@ function FeedTotalRow({ total, hotspot }: { total: FeedTotal; hotspot: Hotspot |
       }
       trailing={
         total.quantityKg > 0 && (
-          <Text variant="bodyStrong">{formatQuantity(total.quantityKg, displayUnit)}</Text>
+          <Text variant="bodyStrong">{formatWeight(total.quantityKg, weightUnit)}</Text>
         )
       }
     />

@@ -3,8 +3,8 @@ import { getRodNumber } from '../../domain/rods/getRodState';
 import type { EntryItem } from '../../domain/session/buildTimelineItems';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatClockTime } from '../../domain/time/formatTime';
-import { formatQuantity } from '../../domain/units/formatQuantity';
-import { WEIGHT_DISPLAY_UNITS, type UnitSettings } from '../../domain/units/units';
+import { formatWeight } from '../../domain/units/formatWeight';
+import type { UnitSettings } from '../../domain/units/units';
 import { describeFish } from '../catches/describeFish';
 import { describeBait, describeFeeding, describeWeather } from '../entries/describeEntries';
 import { describeRigEntry } from '../rigs/describeRigEntry';
@@ -28,8 +28,8 @@ function describeContent(
         details: [entry.released ? 'released' : 'not released'],
       };
     case 'feeding': {
-      const displayUnit = WEIGHT_DISPLAY_UNITS[unitSettings.weightUnit];
-      const quantity = entry.quantityKg !== null && formatQuantity(entry.quantityKg, displayUnit);
+      const quantity =
+        entry.quantityKg !== null && formatWeight(entry.quantityKg, unitSettings.weightUnit);
       return { title: describeFeeding(entry), details: [hotspotLabel, quantity] };
     }
     case 'rig':

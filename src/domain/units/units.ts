@@ -21,13 +21,9 @@ export interface DisplayUnit {
   maxFractionDigits: number;
 }
 
-const POUNDS: DisplayUnit = { symbol: 'lb', factor: POUNDS_PER_KG, maxFractionDigits: 2 };
-
-/** Decimal weights, such as feed quantities; `lb_oz` uses decimal pounds for them. */
-export const WEIGHT_DISPLAY_UNITS: Record<WeightUnit, DisplayUnit> = {
+export const WEIGHT_DISPLAY_UNITS: Record<Exclude<WeightUnit, 'lb_oz'>, DisplayUnit> = {
   kg: { symbol: 'kg', factor: 1, maxFractionDigits: 3 },
-  lb: POUNDS,
-  lb_oz: POUNDS,
+  lb: { symbol: 'lb', factor: POUNDS_PER_KG, maxFractionDigits: 2 },
 };
 
 export const LENGTH_DISPLAY_UNITS: Record<LengthUnit, DisplayUnit> = {
