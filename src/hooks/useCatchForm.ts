@@ -54,7 +54,7 @@ export function useCatchForm(session: Session, entry: Catch | null, rodNo: numbe
       showToast({ message: `${SPECIES_LABELS[species]}: your heaviest yet!` });
     // This closure holds the timeline from before the save.
     if (isKeepnetQuestionDue(session, timeline, weightKg))
-      router.replace(`/sessions/${session.id}/weigh-in`);
+      router.replace(`/sessions/${session.id}/weigh-in?isQuestionDue=true`);
     else navigateBack();
   }
 

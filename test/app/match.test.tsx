@@ -138,6 +138,7 @@ describe('weigh-in form', () => {
     await enterText('Weight', '2');
     await pressButton('Save');
     expect(screen.getByText('Were your weighed fish in the net?')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { checked: true })).toBeNull();
   });
 
   it('removes the weigh-in', async () => {

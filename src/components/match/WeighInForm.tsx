@@ -25,7 +25,13 @@ const INCLUSION_OPTIONS = [
   { value: false, label: 'No, add them' },
 ];
 
-export function WeighInForm({ session }: { session: SessionWithLocation }) {
+interface WeighInFormProps {
+  session: SessionWithLocation;
+  /** True when the stored keepnetIncludesWeighedFish predates the first weighed fish. */
+  isQuestionDue: boolean;
+}
+
+export function WeighInForm({ session, isQuestionDue }: WeighInFormProps) {
   const weightUnit = useSetting('weightUnit');
   const saveFields = useSaveSessionFields(session);
   const timeline = useDiaryQuery(getTimeline, session.id);
@@ -42,7 +48,10 @@ export function WeighInForm({ session }: { session: SessionWithLocation }) {
     // The question has no default answer: either one would miscount for some anglers.
     initialValues: isNew
       ? { keepnetIncludesWeighedFish: hasWeighedFish ? undefined : false }
-      : { keepnetWeightKg, keepnetIncludesWeighedFish },
+      : {
+          keepnetWeightKg,
+          keepnetIncludesWeighedFish: isQuestionDue ? undefined : keepnetIncludesWeighedFish,
+        },
     onSave: saveFields,
   });
   const { control } = form;

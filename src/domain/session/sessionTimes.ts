@@ -58,12 +58,14 @@ export function getEndTimeError(
   return isAfter(startAt, endAt) ? 'The end cannot be before the start' : null;
 }
 
-/** Returns null, which means `startAt`, when an edit has moved `startAt` past `matchStartAt`. */
+/** Returns null, which means `startAt`, when an edit has left `matchStartAt` outside the session. */
 export function getValidMatchStartAt({
   startAt,
+  endAt,
   matchStartAt,
-}: Pick<Session, 'startAt' | 'matchStartAt'>): Timestamp | null {
-  return matchStartAt !== null && isAfter(startAt, matchStartAt) ? null : matchStartAt;
+}: Pick<Session, 'startAt' | 'endAt' | 'matchStartAt'>): Timestamp | null {
+  if (matchStartAt === null || isAfter(startAt, matchStartAt)) return null;
+  return endAt !== null && isAfter(matchStartAt, endAt) ? null : matchStartAt;
 }
 
 export function isWithinResumeWindow(endAt: Timestamp, nowMs: number): boolean {

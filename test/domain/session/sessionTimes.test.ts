@@ -72,6 +72,11 @@ describe('getValidMatchStartAt', () => {
     expect(getValidMatchStartAt({ startAt, matchStartAt })).toBe(matchStartAt);
   });
 
+  it('clears a matchStartAt after endAt', () => {
+    const [endAt, matchStartAt] = [createTimestamp('09:00:00'), createTimestamp('09:01:00')];
+    expect(getValidMatchStartAt({ startAt, endAt, matchStartAt })).toBeNull();
+  });
+
   it('clears a matchStartAt before startAt', () => {
     const matchStartAt = createTimestamp('07:59:00');
     expect(getValidMatchStartAt({ startAt, matchStartAt })).toBeNull();
