@@ -1,7 +1,7 @@
 import {
-  createEmptyDiary,
   TABLE_NAMES,
   TABLE_SCHEMAS,
+  type Diary,
   type RowByTable,
   type TableName,
 } from '../../src/domain/diary/diary';
@@ -14,6 +14,24 @@ import {
 const DEFAULT_ROWS = Object.fromEntries(
   TABLE_NAMES.map((tableName) => [tableName, TABLE_SCHEMAS[tableName].getDefault()]),
 );
+
+function createEmptyDiary(): Diary {
+  return {
+    venues: [],
+    swims: [],
+    readings: [],
+    hotspots: [],
+    rigTemplates: [],
+    sessions: [],
+    feedingEntries: [],
+    rigEntries: [],
+    baitEntries: [],
+    catches: [],
+    weatherEntries: [],
+    ideaEntries: [],
+    rodEvents: [],
+  };
+}
 
 /** Collects rows with generated ids and schema defaults. It skips validation, for large diaries. */
 export function createDiaryBuilder() {

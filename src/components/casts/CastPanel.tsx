@@ -14,12 +14,12 @@ import { DepthStepper } from '../readings/DepthStepper';
 import { DirectionStepper } from '../readings/DirectionStepper';
 import { DistanceStepper } from '../readings/DistanceStepper';
 import { Column } from '../ui/layout';
+import { formatLimitHint } from '../ui/Stepper';
 import { CountdownControl } from './CountdownControl';
 import type { CastDraft } from './useCastEntry';
 
 /** Three steppers, two rows of chips and the buttons. */
 const SIX_ROW_PANEL_HEIGHT = 6 * (SIZES.largeTouchTarget + SPACING.sm);
-const LIMIT_LABELS = { min: 'Minimum', max: 'Maximum' };
 
 // A step renders only its own stepper.
 const MemoizedDirectionStepper = memo(DirectionStepper);
@@ -66,7 +66,7 @@ export function CastPanel({ swim, draft, onChange, children }: CastPanelProps) {
         swim={swim}
         value={draft.wraps}
         stepWraps={CAST_DISTANCE_STEP_WRAPS}
-        hint={draft.distanceLimit && `${LIMIT_LABELS[draft.distanceLimit]} distance`}
+        hint={draft.distanceLimit && formatLimitHint(draft.distanceLimit, 'distance')}
         onChange={changeDistance}
       />
       {isCountdown && (
@@ -75,7 +75,7 @@ export function CastPanel({ swim, draft, onChange, children }: CastPanelProps) {
       <MemoizedDepthStepper
         value={draft.depthM}
         isApproximate={draft.sinkDurationSeconds !== null}
-        hint={draft.depthLimit && `${LIMIT_LABELS[draft.depthLimit]} depth`}
+        hint={draft.depthLimit && formatLimitHint(draft.depthLimit, 'depth')}
         onChange={changeDepth}
       />
       <BottomPicker

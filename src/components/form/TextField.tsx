@@ -4,12 +4,13 @@ import { normalizeText } from '../../domain/text/normalizeText';
 import { Chip } from '../ui/Chip';
 import { ChipRow } from '../ui/ChipRow';
 import { Field } from '../ui/Field';
+import { Column } from '../ui/layout';
 import { TextInput, type TextInputProps } from '../ui/TextInput';
 import type { BoundFieldProps } from './BoundFieldProps';
 
 const MAX_SUGGESTION_COUNT = 16;
 
-export interface TextFieldProps<Values extends FieldValues>
+interface TextFieldProps<Values extends FieldValues>
   extends
     BoundFieldProps<Values, string | null>,
     Pick<TextInputProps, 'placeholder' | 'multiline' | 'isTall' | 'autoFocus' | 'autoCapitalize'> {
@@ -40,16 +41,18 @@ export function TextField<Values extends FieldValues>({
   }
 
   return (
-    <Field label={label} hint={hint} error={error?.message}>
-      <TextInput
-        {...inputProps}
-        ref={ref}
-        aria-label={label}
-        value={text}
-        hasError={error !== undefined}
-        onChangeText={changeText}
-        onBlur={onBlur}
-      />
+    <Column gap="xs">
+      <Field label={label} hint={hint} error={error?.message}>
+        <TextInput
+          {...inputProps}
+          ref={ref}
+          aria-label={label}
+          value={text}
+          hasError={error !== undefined}
+          onChangeText={changeText}
+          onBlur={onBlur}
+        />
+      </Field>
       {suggestions.length > 0 && (
         <ChipRow isScrollable>
           {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
@@ -62,6 +65,6 @@ export function TextField<Values extends FieldValues>({
           ))}
         </ChipRow>
       )}
-    </Field>
+    </Column>
   );
 }

@@ -8,8 +8,7 @@ import type { Swim } from '../../domain/venues/swim';
 import { DirectionStepper } from '../readings/DirectionStepper';
 import { DistanceStepper } from '../readings/DistanceStepper';
 import { Column } from '../ui/layout';
-
-const DISTANCE_HINTS = { min: 'Minimum distance', max: 'Maximum distance' };
+import { formatLimitHint } from '../ui/Stepper';
 
 interface PositionSteppersProps {
   swim: Swim;
@@ -39,7 +38,7 @@ export function PositionSteppers({ swim, value, unclampedValue, onChange }: Posi
         swim={swim}
         value={value.wraps}
         stepWraps={HOTSPOT_DISTANCE_STEP_WRAPS}
-        hint={wrapsLimit && DISTANCE_HINTS[wrapsLimit]}
+        hint={wrapsLimit && formatLimitHint(wrapsLimit, 'distance')}
         onChange={(wraps) => onChange({ ...value, wraps })}
       />
     </Column>

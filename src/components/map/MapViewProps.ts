@@ -8,7 +8,7 @@ export interface MapContent {
   hotspots: readonly Hotspot[];
 }
 
-export interface RodLine {
+interface RodLine {
   rodNo: number;
   hotspotId: string;
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Column } from './layout';
 import { Text } from './Text';
 
-export interface FieldProps {
+interface FieldProps {
   label: string;
   /** Shown below the control unless there is an `error`. */
   hint?: string | null;

@@ -38,6 +38,11 @@ export interface StepperProps {
   onChange: (value: number) => void;
 }
 
+/** "Maximum distance" */
+export function formatLimitHint(limit: keyof Range, label: string): string {
+  return `${limit === 'max' ? 'Maximum' : 'Minimum'} ${label.toLowerCase()}`;
+}
+
 export function Stepper({
   label,
   value,
@@ -87,9 +92,7 @@ export function Stepper({
     .onUpdate((event) => scrubValue(event.translationX));
 
   const limit = lastResult?.value === value ? lastResult.limit : null;
-  const shownHint = limit
-    ? `${limit === 'max' ? 'Maximum' : 'Minimum'} ${label.toLowerCase()}`
-    : hint;
+  const shownHint = limit ? formatLimitHint(limit, label) : hint;
 
   return (
     <Row style={isMirrored && styles.mirrored}>

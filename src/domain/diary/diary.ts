@@ -50,21 +50,3 @@ export function createRow<Name extends TableName>(
   const schema: Schema = TABLE_SCHEMAS[tableName];
   return schema.validateSync(values, { stripUnknown: true });
 }
-
-export function createEmptyDiary(): Diary {
-  return {
-    venues: [],
-    swims: [],
-    readings: [],
-    hotspots: [],
-    rigTemplates: [],
-    sessions: [],
-    feedingEntries: [],
-    rigEntries: [],
-    baitEntries: [],
-    catches: [],
-    weatherEntries: [],
-    ideaEntries: [],
-    rodEvents: [],
-  };
-}

@@ -47,7 +47,7 @@ export interface Annotations {
   labels: MapLabel[];
 }
 
-export interface AnnotationInput {
+interface AnnotationInput {
   swim: Pick<Swim, 'name' | 'landmark' | 'wrapLengthM'>;
   hotspots: readonly Hotspot[];
   selectedHotspotId?: string | null;
@@ -138,7 +138,7 @@ export function layOutAnnotations({
     .sort((a, b) => Number(a.isSelected) - Number(b.isSelected) || a.tip.y - b.tip.y);
   // The selected hotspot is labelled before the other pins can take its room.
   for (const isSelected of [true, false]) {
-    const pinGroup = pins.filter((pin) => pin.isSelected === isSelected);
+    const pinGroup = pins.filter((pin) => pin.isSelected === isSelected).reverse();
     for (const { tip } of pinGroup) layout.reserveBox(getPinBox(tip));
     for (const { hotspot, tip } of pinGroup) {
       addAdjacentLabel(hotspot.id, 'hotspot', hotspot.label, getPinBox(tip), 'above');

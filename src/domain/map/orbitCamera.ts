@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE, type Point } from '../geometry/position';
 import { clampToRange, type Range } from '../numbers/range';
 import { VERTICAL_EXAGGERATION_RANGE } from '../settings/settings';
 
-export type Orbit = { yawRad: number; pitchRad: number };
+type Orbit = { yawRad: number; pitchRad: number };
 
 export const INITIAL_ORBIT: Orbit = {
   yawRad: 14 * RADIANS_PER_DEGREE,

@@ -5,7 +5,7 @@ import { INTERPOLATORS } from './buildReliefGrid';
 import { convertToSamples, type DepthReading } from './grid';
 
 /** Returns null when no reading is within SEARCH_RADIUS_M of `point`. */
-export type DepthEstimator = (point: Point) => number | null;
+type DepthEstimator = (point: Point) => number | null;
 
 /** Evaluates the surface of `method` at any point, as a grid of one cell centred there. */
 export function createDepthEstimator(

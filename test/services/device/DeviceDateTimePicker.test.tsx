@@ -3,18 +3,6 @@ import { Platform, TurboModuleRegistry } from 'react-native';
 
 import { DeviceDateTimePicker } from '../../../src/services/device/DeviceDateTimePicker';
 
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => {
-  const registry = jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry');
-  const dialogModules = {};
-  return {
-    ...registry,
-    getEnforcing: (name) =>
-      /^RNC.*Picker$/.test(name)
-        ? (dialogModules[name] ??= { open: jest.fn() })
-        : registry.getEnforcing(name),
-  };
-});
-
 // 01:30 on this date does not exist in Britain, where the clocks go forward.
 const VALUE = '2027-03-28T01:30';
 
