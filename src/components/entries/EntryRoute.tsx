@@ -9,6 +9,8 @@ import { useRetainedRow } from '../../hooks/useRetainedRow';
 import { useRow } from '../../hooks/useRow';
 import { findSession } from '../../services/database/sessionRepository';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
+import { DeferredContent } from '../ui/DeferredContent';
+import { FormSkeleton } from '../ui/FormSkeleton';
 
 export interface EntryFormProps<Kind extends EntryKind> {
   session: SessionWithLocation;
@@ -30,5 +32,9 @@ export function EntryRoute<Kind extends EntryKind>({ kind, renderForm }: EntryRo
   const session = useDiaryQuery(findSession, entry?.sessionId ?? params.sessionId);
   if (!session) return <NotFoundScreen />;
   const rodNo = ROD_NUMBERS.find((candidate) => String(candidate) === params.rodNo) ?? null;
-  return renderForm({ session, entry, rodNo });
+  return (
+    <DeferredContent fallback={<FormSkeleton />}>
+      {renderForm({ session, entry, rodNo })}
+    </DeferredContent>
+  );
 }

@@ -14,6 +14,7 @@ import { MatchCard } from '../match/MatchCard';
 import { RodPanel } from '../rods/RodPanel';
 import { EmptyTimeline } from '../timeline/EmptyTimeline';
 import { TimelineList } from '../timeline/TimelineList';
+import { DeferredContent } from '../ui/DeferredContent';
 import { Column } from '../ui/layout';
 import { TabScreen } from '../ui/Screen';
 import { EndSessionButton } from './EndSessionButton';
@@ -63,8 +64,10 @@ function ActiveSessionContent({ session }: { session: SessionWithLocation }) {
         header={
           <Column>
             <TimerHero session={session} timeline={timeline} isCompact={isCompact} />
-            <MatchCard session={session} timeline={timeline} />
-            <RodPanel session={session} timeline={timeline} hotspots={hotspots} />
+            <DeferredContent>
+              <MatchCard session={session} timeline={timeline} />
+              <RodPanel session={session} timeline={timeline} hotspots={hotspots} />
+            </DeferredContent>
           </Column>
         }
         emptyState={<EmptyTimeline hint="Use the buttons below. Tight lines!" />}

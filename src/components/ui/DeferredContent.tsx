@@ -1,6 +1,12 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Mounts `children` just after its screen has appeared. Use it for content that starts off screen. */
-export function DeferredContent({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) ? children : null;
+interface DeferredContentProps {
+  /** Shown until `children` have mounted. */
+  fallback?: ReactNode;
+  children: ReactNode;
+}
+
+/** Mounts `children` in the background, so that they do not delay the opening of their screen. */
+export function DeferredContent({ fallback = null, children }: DeferredContentProps) {
+  return useDeferredValue(true, false) ? children : fallback;
 }

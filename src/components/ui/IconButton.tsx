@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SIZES, type ColorName } from '../../constants/theme';
@@ -12,7 +13,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export function IconButton({ icon, label, color, style, ...props }: IconButtonProps) {
+export const IconButton = memo(function IconButton({
+  icon,
+  label,
+  color,
+  style,
+  ...props
+}: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -27,7 +34,7 @@ export function IconButton({ icon, label, color, style, ...props }: IconButtonPr
       <Icon name={icon} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {
