@@ -15,6 +15,7 @@ import {
 import type { Session } from '../domain/session/session';
 import { getTimeline } from '../services/database/entryRepository';
 import { listRigTemplates } from '../services/database/rigRepository';
+import { findRow } from '../services/database/rows';
 import { saveRigEntries } from '../services/database/saveRigEntries';
 import { navigateBack } from './navigateBack';
 import { useDiaryQuery } from './useDiaryQuery';
@@ -67,7 +68,8 @@ export function useRigEntryForm(session: Session, entry: RigEntry | null, rodNo:
 
   /** Replaces the name and every component; a null `templateId` clears them. */
   function selectTemplate(templateId: string | null) {
-    const template = findTemplate(templateId);
+    // On the return from the rig box, `templates` still lacks the changes made there.
+    const template = findRow(services.database, 'rigTemplates', templateId);
     replaceValues(template ? createTemplateSnapshot(template) : EMPTY_RIG);
   }
 

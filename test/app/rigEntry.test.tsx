@@ -148,6 +148,13 @@ describe('a rig from the box', () => {
     expect(screen).toHavePathname('/');
   });
 
+  it('can be built while the form is open', async () => {
+    openRigForm();
+    for (const name of ['Open rig box', 'New rig', /Hair rig/, 'Save', 'Put on a rod'])
+      await pressButton(name);
+    expect(await saveEntries()).toMatchObject([{ rigName: 'Hair rig' }]);
+  });
+
   it('saves as a typed rig when its template is deleted while the form is open', async () => {
     openRigForm();
     await selectOption('Winter Ronnie');
