@@ -105,6 +105,11 @@ describe('cast clock', () => {
     expect(screen.getByLabelText('Recast: 2 casts so far')).toHaveTextContent(/0:00/);
   });
 
+  it('logs one cast for a double tap', async () => {
+    await pressButton('Recast: 2 casts so far');
+    expect(listRows(database, 'rodEvents')).toHaveLength(2);
+  });
+
   it('returns to the previous cast on Undo', async () => {
     await pressButton('Undo');
     expect(screen.getByLabelText('Recast: 1 cast so far')).toHaveTextContent(/2:00/);
