@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { ENTRY_KIND_APPEARANCES } from '../timeline/entryKinds';
 import { Icon } from '../ui/Icon';
 import { layoutStyles } from '../ui/layout';
+import { PrimaryGradient } from '../ui/PrimaryGradient';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
@@ -50,14 +50,7 @@ function QuickAddButton({ kind, sessionId, isCompact }: QuickAddBarProps & { kin
         { backgroundColor: isPrimary ? colors.primary : colors.surfaceRaised },
       ]}
     >
-      {isPrimary && (
-        <LinearGradient
-          colors={[colors.primaryGradientStart, colors.primaryGradientEnd]}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {isPrimary && <PrimaryGradient />}
       <Icon name={icon} color={foreground} />
       <Text
         variant={isCompact ? 'caption' : 'bodyStrong'}
