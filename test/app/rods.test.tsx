@@ -81,6 +81,12 @@ describe('rod card', () => {
     expect(getLatestRodEvent()).toMatchObject({ type, hotspotId });
   });
 
+  it('shows a take for a rod that has a catch but no logged cast', () => {
+    addEntry(database, 'catch', { sessionId: addSession(database, { swimId }).id, rodNo: 1 });
+    renderApp(services, '/session');
+    expect(screen.getByLabelText('Rod 1: Had a take, No rig, No bait')).toBeOnTheScreen();
+  });
+
   it('logs a cast when the hotspot changes', async () => {
     const siltHole = addHotspot(database, { swimId, label: 'Silt hole' });
     await openRodSheet();

@@ -17,9 +17,6 @@ import { describeRodLocation } from './describeRod';
 import { ROD_EVENT_ICONS } from './rodEventIcons';
 import { TimeInWater } from './TimeInWater';
 
-/** Two 48 dp touch targets leave this much room around their tiles in the narrowest card. */
-const ACTION_INSET = SPACING.xs / 2;
-
 const FOLLOW_UP_ACTIONS = [
   { type: 'retrieve', label: 'Reel in', foreground: 'text', background: 'surfaceRaised' },
   { type: 'cast', label: 'Recast', foreground: 'onPrimary', background: 'primary' },
@@ -41,7 +38,7 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
   const location = describeRodLocation(rod, hotspot);
   const tackle = [rod.rig?.rigName ?? 'No rig', rod.bait?.bait ?? 'No bait'];
   const tackleLines = isWide ? [joinParts(tackle)] : tackle;
-  // In a narrow card the actions replace the tackle, so that the row keeps its height.
+  // In a narrow card the actions replace the tackle, so that the row stays compact.
   const isTackleHidden = rod.isAwaitingRecast && !isWide;
 
   return (
@@ -80,14 +77,16 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
               key={type}
               aria-label={`${label} rod ${rod.rodNo}`}
               onPress={() => onLogEvent(type)}
-              style={styles.action}
+              style={[
+                styles.action,
+                isWide && styles.wideAction,
+                { backgroundColor: colors[background] },
+              ]}
             >
-              <View style={[styles.actionTile, { backgroundColor: colors[background] }]}>
-                <Icon name={ROD_EVENT_ICONS[type]} size={SIZES.iconSmall} color={foreground} />
-                <Text variant="caption" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
-                  {label}
-                </Text>
-              </View>
+              <Icon name={ROD_EVENT_ICONS[type]} size={SIZES.iconSmall} color={foreground} />
+              <Text variant="caption" color={foreground} numberOfLines={1} adjustsFontSizeToFit>
+                {label}
+              </Text>
             </Touchable>
           ))}
         </View>
@@ -99,21 +98,12 @@ export function RodCard({ session, rod, hotspot, isWide, onPress, onLogEvent }: 
 const styles = StyleSheet.create({
   wideCard: { flexDirection: 'row' },
   summary: { flexGrow: 1, flexShrink: 1, padding: SPACING.md, paddingRight: SPACING.xs },
-  shortSummary: { paddingBottom: 0 },
+  shortSummary: { paddingBottom: SPACING.xs },
   header: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
   narrowHeader: { justifyContent: 'space-between', columnGap: 0, paddingRight: SPACING.sm },
-  actions: { flexDirection: 'row', paddingHorizontal: ACTION_INSET },
-  wideActions: { width: 3 * SIZES.touchTarget, margin: SPACING.xs },
-  action: {
-    flex: 1,
-    minHeight: SIZES.touchTarget,
-    paddingHorizontal: ACTION_INSET,
-    paddingVertical: SPACING.xs,
-  },
-  actionTile: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.tile,
-  },
+  // Two 48 dp touch targets take the whole width of the narrowest card.
+  actions: { flexDirection: 'row' },
+  wideActions: { width: 3 * SIZES.touchTarget, gap: SPACING.xs, padding: SPACING.sm },
+  action: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  wideAction: { borderRadius: RADII.tile },
 });

@@ -7,7 +7,7 @@ export function findRodHotspot(rod: RodState, hotspots: readonly Hotspot[]): Hot
 }
 
 export function describeRodLocation(rod: RodState, hotspot: Hotspot | null): string {
-  if (rod.castAtMs === null) return 'Not cast';
+  if (rod.castAtMs === null) return rod.isAwaitingRecast ? 'Had a take' : 'Not cast';
   return hotspot?.label ?? 'Fishing';
 }
 
