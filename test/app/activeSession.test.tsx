@@ -105,6 +105,11 @@ describe('the timeline', () => {
     expect(row).toHaveTextContent(expectedTitle, { exact: false });
   });
 
+  it('shows the note of a catch in its row', () => {
+    renderSession([{ kind: 'catch', note: 'Slow take' }]);
+    expect(screen.getByRole('button', { name: 'Slow take' })).toHaveTextContent(/Mirror carp/);
+  });
+
   it('shows what changed on a rig', () => {
     renderSession([20, 12].map((hooklinkLengthCm) => ({ kind: 'rig', hooklinkLengthCm })));
     expect(screen.getByText('09:00 · Rod 1 · Hooklink 20 → 12 cm')).toBeOnTheScreen();

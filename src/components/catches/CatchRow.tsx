@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SIZES } from '../../constants/theme';
+import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { SPECIES_LABELS } from '../../data/species';
 import type { Catch } from '../../domain/catches/catch';
 import { formatWeight } from '../../domain/units/formatWeight';
@@ -16,15 +16,23 @@ import { CatchPhoto } from './CatchPhoto';
 interface CatchRowProps {
   fishCatch: Pick<Catch, 'species' | 'weightKg' | 'photoPath'>;
   subtitle: string;
+  /** Shown below the row, where the weight does not narrow it. */
+  note?: string | null;
   isPersonalBest?: boolean;
   onPress: () => void;
 }
 
-export function CatchRow({ fishCatch, subtitle, isPersonalBest = false, onPress }: CatchRowProps) {
+export function CatchRow({
+  fishCatch,
+  subtitle,
+  note,
+  isPersonalBest = false,
+  onPress,
+}: CatchRowProps) {
   const { species, weightKg, photoPath } = fishCatch;
   const title = SPECIES_LABELS[species];
   return (
-    <Card hasPadding={false}>
+    <Card hasPadding={false} onPress={onPress}>
       <ListRow
         title={title}
         subtitle={subtitle}
@@ -36,8 +44,12 @@ export function CatchRow({ fishCatch, subtitle, isPersonalBest = false, onPress 
           )
         }
         trailing={<CatchWeight weightKg={weightKg} isPersonalBest={isPersonalBest} />}
-        onPress={onPress}
       />
+      {note ? (
+        <Text variant="secondary" color="textMuted" style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
     </Card>
   );
 }
@@ -75,5 +87,12 @@ function CatchWeight({
 
 const styles = StyleSheet.create({
   photo: { width: SIZES.tile, height: SIZES.tile, borderRadius: RADII.tile },
+  // Aligned with the subtitle of ListRow.
+  note: {
+    marginTop: -SPACING.sm,
+    marginRight: SPACING.md,
+    marginBottom: SPACING.md,
+    marginLeft: SIZES.tile + 2 * SPACING.md,
+  },
   weight: { alignItems: 'flex-end' },
 });

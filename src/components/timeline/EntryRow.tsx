@@ -22,12 +22,13 @@ function getNotePreview(note: string): string {
 export function EntryRow({ item, onPress }: { item: EntryItem; onPress: () => void }) {
   const { entry, isPersonalBest } = item;
   const { title, subtitle, note } = describeEntryItem(item, useUnitSettings());
-  const details = joinParts([subtitle, note && getNotePreview(note)], '\n');
+  const notePreview = note && getNotePreview(note);
   if (entry.kind === 'catch') {
     return (
       <CatchRow
         fishCatch={entry}
-        subtitle={details}
+        subtitle={subtitle}
+        note={notePreview}
         isPersonalBest={isPersonalBest}
         onPress={onPress}
       />
@@ -37,7 +38,7 @@ export function EntryRow({ item, onPress }: { item: EntryItem; onPress: () => vo
     <Card hasPadding={false}>
       <ListRow
         title={title}
-        subtitle={details}
+        subtitle={joinParts([subtitle, notePreview], '\n')}
         leading={<EntryTile entry={entry} />}
         trailing={null}
         numberOfLines={MAX_LINE_COUNT}
