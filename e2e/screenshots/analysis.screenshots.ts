@@ -1,8 +1,14 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { captureScreen, openScreen } from '../support/captureScreen';
 import { createAnalysisSeed } from '../support/createAnalysisSeed';
-import { getVisibleText, pickDateTime, pressButton, selectOption } from '../support/preview';
+import {
+  getVisibleText,
+  openTab,
+  pickDateTime,
+  pressButton,
+  selectOption,
+} from '../support/preview';
 
 const LONG_VENUE_NAME = 'Lac de la Forêt d’Orient, Mesnil-Saint-Père, secteur de nuit';
 const LONG_BAIT_NAME =
@@ -62,6 +68,17 @@ test('filters', async ({ page }) => {
   await selectOption(page, 'Choose dates…');
   await pickDateTime(page, 'Last day', '2025-05-03');
   await captureScreen(page, 'analysis-invalid-dates');
+});
+
+test('loading', async ({ page }) => {
+  await openScreen(page, '/session?demo=idle');
+  // A deferred query starts in an animation frame callback, so without frames it stays pending.
+  await page.evaluate(() => {
+    window.requestAnimationFrame = () => 0;
+  });
+  await openTab(page, 'Analysis');
+  await captureScreen(page, 'analysis-loading');
+  await expect(getVisibleText(page, 'Reading your diary…')).toBeVisible();
 });
 
 test('fresh install', async ({ page }) => {

@@ -88,6 +88,16 @@ describe('comparison', () => {
     }
   });
 
+  it('shows the wind strengths of a session as a range', async () => {
+    const { first } = addTwoSessions();
+    first.logEntry('weather', 6, { windDir: 'W', windStrength: 'strong' });
+    first.logEntry('weather', 7, { windStrength: 'light' });
+    first.logEntry('weather', 8, { windStrength: 'moderate' });
+    await openAnalysis(services);
+    await pressButton('Compare sessions');
+    expect(screen.getByText('Wind W, light to strong')).toBeOnTheScreen();
+  });
+
   it('replaces one side with a chosen session', async () => {
     addTwoSessions();
     addTimedSession(100, 104);

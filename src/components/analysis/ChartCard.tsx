@@ -39,5 +39,5 @@ const styles = StyleSheet.create({
   header: { flexWrap: 'wrap' },
   titles: { flexGrow: 1, flexShrink: 1 },
   // The touch targets extend into the card's padding.
-  action: { marginVertical: -SPACING.xs },
+  action: { marginTop: -SPACING.xs },
 });

@@ -35,6 +35,8 @@ export function FilterBar({ state }: { state: AnalysisFilterState }) {
       <ChipRow isScrollable>
         <FilterChip
           title="Venue"
+          // Three chips fit a 360 dp screen only with the shorter text.
+          placeholder={state.canFilterDiscipline ? 'Venue' : undefined}
           options={[
             { value: null, label: 'All venues' },
             ...venues.map(({ id, name }) => ({ value: id, label: name })),

@@ -47,6 +47,7 @@ export function RecordCard({ record, isFeatured, onPress }: RecordCardProps) {
         <CatchPhoto
           photoPath={record.photoPath}
           label={`Photo of ${speciesName}`}
+          hasMissingCaption
           style={styles.photo}
         />
       )}

@@ -1,23 +1,33 @@
 import { SKY_LABELS } from '../../data/weather';
-import type { WeatherEntry } from '../../domain/entries/weatherEntry';
+import { WIND_STRENGTHS, type WeatherEntry } from '../../domain/entries/weatherEntry';
 import { formatDecimal } from '../../domain/numbers/formatDecimal';
+import { joinParts } from '../../domain/text/joinParts';
 
 /** Returns '' for an empty list. */
 function joinDistinct(texts: readonly string[], separator: string): string {
   return [...new Set(texts)].join(separator);
 }
 
-/** The first and the last of `values`, or one number when they are equal; '' for an empty list. */
+/** The first and the last of `texts`, or one text when they are equal; '' for an empty list. */
+function joinEndpoints(texts: readonly string[]): string {
+  return joinDistinct([...texts.slice(0, 1), ...texts.slice(-1)], ' to ');
+}
+
 function formatEndpoints(values: readonly number[]): string {
-  const endpoints = [...values.slice(0, 1), ...values.slice(-1)];
-  return joinDistinct(
-    endpoints.map((value) => formatDecimal(value, 1)),
-    ' to ',
-  );
+  return joinEndpoints(values.map((value) => formatDecimal(value, 1)));
 }
 
 function formatExtent(values: readonly number[]): string {
   return formatEndpoints([...values].sort((a, b) => a - b));
+}
+
+/** "W, SW, light to moderate"; '' when `entries` record no wind. */
+function describeWinds(entries: readonly WeatherEntry[]): string {
+  const directions = entries.flatMap(({ windDir }) => windDir ?? []);
+  const strengths = WIND_STRENGTHS.filter((strength) =>
+    entries.some(({ windStrength }) => windStrength === strength),
+  );
+  return joinParts([joinDistinct(directions, ', '), joinEndpoints(strengths)], ', ');
 }
 
 /** One line for each kind of observation in `entries`, which are a session's, oldest first. */
@@ -26,13 +36,7 @@ export function describeConditions(entries: readonly WeatherEntry[]): string[] {
     entries.flatMap(({ sky }) => (sky ? SKY_LABELS[sky] : [])),
     ', ',
   );
-  const winds = joinDistinct(
-    [
-      ...entries.flatMap(({ windDir }) => windDir ?? []),
-      ...entries.flatMap(({ windStrength }) => windStrength ?? []),
-    ],
-    ', ',
-  );
+  const winds = describeWinds(entries);
   const air = formatExtent(entries.flatMap(({ airTempC }) => airTempC ?? []));
   const water = formatExtent(entries.flatMap(({ waterTempC }) => waterTempC ?? []));
   const pressure = formatEndpoints(entries.flatMap(({ pressureHpa }) => pressureHpa ?? []));
