@@ -74,7 +74,11 @@ test('rig editor errors and delete', async ({ page }) => {
   await openScreen(page, '/rigs/winter-ronnie/edit?demo');
   await enterText(page, 'Hook size', '40');
   await pressButton(page, 'Save');
-  await scrollToText(page, 'Hook size');
+  // The pinned diagram covers the top of this form.
+  await getVisibleText(page, 'Hook size').evaluate((label) => {
+    label.style.scrollMarginTop = '256px';
+    label.scrollIntoView();
+  });
   await captureScreen(page, 'rig-edit-invalid');
   await pressButton(page, 'Use 26');
   await fillDisk(page);

@@ -81,6 +81,7 @@ export function WeighInForm({ session, isQuestionDue }: WeighInFormProps) {
         hint="The fish of all your nets together."
         range={KEEPNET_WEIGHT_RANGE_KG}
         placeholder="0"
+        isLarge
         autoFocus={isNew}
       />
       {hasWeighedFish && (

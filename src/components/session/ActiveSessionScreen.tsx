@@ -30,8 +30,18 @@ function editEntry({ entry }: EntryItem) {
 export function ActiveSessionScreen({ session }: { session: SessionWithLocation }) {
   const menuLinks: MenuLink[] = [
     ...LIBRARY_LINKS,
-    { label: 'Totals and photos', icon: 'image-multiple-outline', path: `/sessions/${session.id}` },
-    { label: 'Past sessions', icon: 'history', path: '/sessions' },
+    {
+      label: 'Totals and photos',
+      description: 'This session so far',
+      icon: 'image-multiple-outline',
+      path: `/sessions/${session.id}`,
+    },
+    {
+      label: 'Past sessions',
+      description: 'Look back, or add an old trip',
+      icon: 'history',
+      path: '/sessions',
+    },
   ];
   return (
     <TabScreen

@@ -75,7 +75,14 @@ export const SessionCard = memo(function SessionCard({ session, now, hasCover }:
 function SessionCover({ session }: { session: SessionOverview }) {
   if (!session.bestPhotoPath)
     return <ReliefThumbnail swimId={session.swimId} height={COVER_HEIGHT} />;
-  return <CatchPhoto photoPath={session.bestPhotoPath} label="Best fish" style={styles.cover} />;
+  return (
+    <CatchPhoto
+      photoPath={session.bestPhotoPath}
+      label="Best fish"
+      hasMissingCaption
+      style={styles.cover}
+    />
+  );
 }
 
 function SessionThumbnail({ session }: { session: SessionOverview }) {

@@ -74,7 +74,12 @@ export function EntrySheet({ item, onClose }: { item: EntryItem; onClose: () => 
     >
       {entry.kind === 'catch' && entry.photoPath !== null && (
         <Touchable aria-label="View photo" onPress={closeAndRun(() => openPhotoViewer(entry))}>
-          <CatchPhoto photoPath={entry.photoPath} label={title} style={styles.photo} />
+          <CatchPhoto
+            photoPath={entry.photoPath}
+            label={title}
+            hasMissingCaption
+            style={styles.photo}
+          />
         </Touchable>
       )}
       <Text color="textMuted">{joinParts([subtitle, catchSetup], '\n')}</Text>

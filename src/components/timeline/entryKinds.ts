@@ -11,7 +11,7 @@ interface EntryKindAppearance {
 export const ENTRY_KIND_APPEARANCES: Record<EntryKind, EntryKindAppearance> = {
   feeding: { label: 'Feeding', icon: 'grain', accent: 'primary' },
   rig: { label: 'Rig', icon: 'hook', accent: 'primary' },
-  bait: { label: 'Bait', icon: 'circle-double', accent: 'hotspot' },
+  bait: { label: 'Bait', icon: 'circle-double', accent: 'primary' },
   catch: { label: 'Catch', icon: 'fish', accent: 'highlight' },
   weather: { label: 'Weather', icon: 'weather-partly-cloudy', accent: 'textMuted' },
   idea: { label: 'Idea', icon: 'lightbulb-outline', accent: 'primary' },

@@ -51,7 +51,7 @@ export function WeatherFields({
   return (
     <>
       <SkyField control={control} hint={describePrevious('sky')} />
-      <Row gap="lg" style={styles.columns}>
+      <Row style={styles.columns}>
         <Field label="Wind from" hint={describePrevious('windDir')}>
           <WindCompass
             value={windDirField.value}
