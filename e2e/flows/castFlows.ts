@@ -2,6 +2,9 @@ import { expect, type Page } from '@playwright/test';
 
 import { enterText, getButton, pressButton, selectOption } from '../support/preview';
 
+/** Longer than the interval in which Cast entry treats a save as part of a double tap. */
+const SAVE_DELAY_MS = 350;
+
 type StepperLabel = 'Direction' | 'Distance' | 'Depth';
 
 interface SwimOptions {
@@ -64,7 +67,7 @@ export async function logCast(
   if (distance !== undefined) await setStepper(page, 'Distance', distance);
   if (depth !== undefined) await setStepper(page, 'Depth', depth);
   if (bottom !== undefined) await selectOption(page, bottom);
-  await pressButton(page, 'Save & next');
+  await getButton(page, 'Save & next').click({ delay: SAVE_DELAY_MS });
 }
 
 /** The page's clock is fixed during the press, so that it measures exactly `durationMs`. */

@@ -3,6 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { addMilliseconds } from '../../src/domain/time/timestamp';
 import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { fillDisk } from '../support/fillDisk';
 import { advanceTimers, pressButton, selectOption } from '../support/interactions';
@@ -81,6 +82,23 @@ describe('Save & next', () => {
     expect(listRows(database, 'readings')).toHaveLength(1);
   });
 
+  it.each([
+    [0, 1],
+    [1000, 2],
+  ])('for two presses %d ms apart, has a row count of %d', async (intervalMs, expectedRowCount) => {
+    const { database, clock } = renderCastEntry();
+    await pressButton('Save & next');
+    clock.setTimestamp(addMilliseconds(clock.getTimestamp(), intervalMs));
+    await pressButton('Save & next');
+    expect(listRows(database, 'readings')).toHaveLength(expectedRowCount);
+  });
+
+  it('ignores a press immediately after the screen opens', async () => {
+    const { database } = renderCastEntry({ elapsedMs: 0 });
+    await pressButton('Save & next');
+    expect(listRows(database, 'readings')).toEqual([]);
+  });
+
   it('shows the hint when the advance is clamped', async () => {
     renderCastEntry({ readings: [{ wraps: 59 }] });
     await pressButton('Save & next');
@@ -90,6 +108,7 @@ describe('Save & next', () => {
   it('accepts the 500th reading and refuses the 501st', async () => {
     const { database } = renderCastEntry({ readings: createReadings(499) });
     await pressButton('Save & next');
+    await pressStepper('Depth', 1);
     await pressButton('Save & next');
     expect(listRows(database, 'readings')).toHaveLength(500);
     expect(screen.getByText(/A swim holds at most 500 readings/)).toBeOnTheScreen();
@@ -180,6 +199,7 @@ describe('Undo', () => {
     const { database } = renderCastEntry({ readings: [{ note: 'Firm drop' }] });
     await pressButton('Undo');
     await pressButton('Save & next');
+    await pressStepper('Depth', 1);
     await pressButton('Save & next');
     expect(listRows(database, 'readings').map(({ note }) => note)).toEqual(['Firm drop', null]);
   });

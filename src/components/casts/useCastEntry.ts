@@ -10,6 +10,7 @@ import { useToast } from '../../hooks/useToast';
 import { useTryWriteDiary } from '../../hooks/useTryWriteDiary';
 import { countReadings, findLastReading } from '../../services/database/readingRepository';
 import { deleteRow, saveRow } from '../../services/database/rows';
+import { useDoubleTapGuard } from './useDoubleTapGuard';
 
 const READING_LIMIT_MESSAGE = `A swim holds at most ${MAX_READINGS_PER_SWIM} readings. Delete one, or add a new swim.`;
 
@@ -29,6 +30,7 @@ export function useCastEntry(swim: Swim) {
   const showToast = useToast();
   const lengthUnit = useSetting('lengthUnit');
   const castAdvanceWraps = useSetting('castAdvanceWraps');
+  const { startGuard, cancelGuard, isGuardActive } = useDoubleTapGuard();
 
   function createDraft(values: Reading | NextCast): CastDraft {
     return { distanceLimit: null, depthLimit: null, note: null, ...values, id: createId() };
@@ -42,14 +44,18 @@ export function useCastEntry(swim: Swim) {
   const [redoStack, setRedoStack] = useState<readonly Reading[]>([]);
 
   const updateDraft = useCallback(
-    (changes: Partial<CastDraft>) => setDraft((current) => ({ ...current, ...changes })),
-    [],
+    (changes: Partial<CastDraft>) => {
+      cancelGuard();
+      setDraft((current) => ({ ...current, ...changes }));
+    },
+    [cancelGuard],
   );
 
   // The toast keeps this function across renders, so it reads the database rather than state.
   function undoLastReading() {
     const reading = findLastReading(database, swim.id);
     if (!reading || !tryWriteDiary(() => deleteRow(database, 'readings', reading.id))) return;
+    cancelGuard();
     setDraft(createDraft(reading));
     setRedoStack((readings) => [...readings, reading]);
     showToast({ message: 'Reading removed' });
@@ -63,10 +69,12 @@ export function useCastEntry(swim: Swim) {
     }
     if (!tryWriteDiary(() => saveRow(database, 'readings', reading))) return false;
     setDraft(createDraftAfter(reading));
+    startGuard();
     return true;
   }
 
   function saveDraft() {
+    if (isGuardActive()) return;
     const reading = { ...draft, swimId: swim.id, createdAt: clock.getTimestamp() };
     if (tryAppendReading(reading)) showToast({ message: 'Reading saved', onUndo: undoLastReading });
   }
