@@ -33,6 +33,6 @@ export function CastAdvanceControl({ distanceMode }: { distanceMode: DistanceMod
 }
 
 const styles = StyleSheet.create({
-  // Three per row: the negative advances, then the positive ones.
-  chip: { flexBasis: '30%', flexGrow: 1 },
+  // Three per row: the negative advances, then the positive ones. Large text wraps earlier.
+  chip: { minWidth: '31%', flexGrow: 1 },
 });
