@@ -237,4 +237,11 @@ describe('Find features', () => {
     await openFeatures([3, 3, 2.1, 3, 3]);
     expect(screen.getByText('Marked: Gravel bar')).toBeOnTheScreen();
   });
+
+  it('opens the existing hotspot from a marked suggestion', async () => {
+    const { id } = addHotspot(database, { swimId });
+    await openFeatures([3, 3, 2.1, 3, 3]);
+    await pressButton(/Marked: Gravel bar/);
+    expect(screen).toHavePathname(`/hotspots/${id}`);
+  });
 });

@@ -46,7 +46,9 @@ export function FeatureResults({
     [features, swim.id],
   );
 
-  function markFeature(feature: ReliefFeature) {
+  function openFeatureForm(feature: ReliefFeature) {
+    const existingHotspot = findNearbyHotspot(hotspots, feature, swim.wrapLengthM);
+    if (existingHotspot) return router.navigate(`/hotspots/${existingHotspot.id}`);
     openNewHotspotForm(swim.id, {
       angleDeg: feature.angleDeg,
       wraps: feature.wraps,
@@ -66,7 +68,7 @@ export function FeatureResults({
           selectedHotspotId={null}
           rodLines={[]}
           resetCount={0}
-          onHotspotPress={(id) => markFeature(features[Number(id)])}
+          onHotspotPress={(id) => openFeatureForm(features[Number(id)])}
           onReadingPress={(id) => router.navigate(`/readings/${id}`)}
           onLongPress={(position) =>
             openNewHotspotForm(swim.id, snapPosition(position, swim, lengthUnit))
@@ -84,7 +86,7 @@ export function FeatureResults({
             reason={describeFeature(feature, lengthUnit)}
             positionText={describePosition(feature, sampleBed(feature), swim, lengthUnit)}
             markedLabel={findNearbyHotspot(hotspots, feature, swim.wrapLengthM)?.label}
-            onPress={() => markFeature(feature)}
+            onPress={() => openFeatureForm(feature)}
           />
         ))}
       </ScrollView>
