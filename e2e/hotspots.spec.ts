@@ -96,6 +96,14 @@ for (const viewport of PHONE_VIEWPORTS) {
     );
     expect(await getBox(map)).toEqual(mapBox);
   });
+
+  test(`shows the landmark on a collapsed card at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openPreview(page, '/swims/peg-4?hotspotId=gravel-bar&demo=idle');
+    await expect(page.getByText(/^Aim at: The pylon/)).toBeInViewport({ ratio: 1 });
+  });
 }
 
 test('opens a card from a pin on the profile', async ({ page }) => {

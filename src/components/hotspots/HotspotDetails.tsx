@@ -22,7 +22,7 @@ import { useUnitSettings } from '../../hooks/useSetting';
 import { SuitableRigs } from '../rigs/SuitableRigs';
 import { Badge } from '../ui/Badge';
 import { Icon, type IconName } from '../ui/Icon';
-import { Column, layoutStyles, Row } from '../ui/layout';
+import { layoutStyles, Row } from '../ui/layout';
 import { StatStrip } from '../ui/StatStrip';
 import { Text } from '../ui/Text';
 import { describeFeedTotal } from './describeHotspot';
@@ -47,7 +47,7 @@ interface DetailLineProps {
 function DetailLine({ icon, text, isExpanded }: DetailLineProps) {
   if (!text) return null;
   return (
-    <Row style={styles.line}>
+    <Row style={[styles.line, styles.topAligned]}>
       <Icon name={icon} size={SIZES.iconSmall} color="textMuted" />
       <Text
         variant="secondary"
@@ -82,23 +82,25 @@ export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: Hotsp
 
   return (
     <View style={styles.details}>
-      <StatStrip
-        stats={[
-          {
-            value: formatDistance(wraps, swim, lengthUnit),
-            label:
-              swim.distanceMode === 'wraps'
-                ? formatLength(wraps * swim.wrapLengthM, lengthUnit)
-                : formatWraps(wraps),
-          },
-          { value: formatDirection(angleDeg), label: describeReference(angleDeg, swim) },
-          {
-            value: formatBedDepth(bed, lengthUnit),
-            label: bed.bottom ? BOTTOM_LABELS[bed.bottom].toLowerCase() : 'depth',
-          },
-        ]}
-      />
-      <Column gap="xs" style={styles.lines}>
+      <View style={styles.stats}>
+        <StatStrip
+          stats={[
+            {
+              value: formatDistance(wraps, swim, lengthUnit),
+              label:
+                swim.distanceMode === 'wraps'
+                  ? formatLength(wraps * swim.wrapLengthM, lengthUnit)
+                  : formatWraps(wraps),
+            },
+            { value: formatDirection(angleDeg), label: describeReference(angleDeg, swim) },
+            {
+              value: formatBedDepth(bed, lengthUnit),
+              label: bed.bottom ? BOTTOM_LABELS[bed.bottom].toLowerCase() : 'depth',
+            },
+          ]}
+        />
+      </View>
+      <View style={styles.lines}>
         {clipLabels.length > 0 && (
           <Row style={styles.badges}>
             {clipLabels.map((label) => (
@@ -126,15 +128,17 @@ export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: Hotsp
             <SuitableRigs bottom={bed.bottom} />
           </View>
         )}
-      </Column>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: SPACING.xs },
+  stats: { marginVertical: -SPACING.xs },
   lines: { paddingHorizontal: GUTTER - SPACING.xs },
   // As high as a badge, so that the collapsed card ends between two lines.
-  line: { minHeight: SPACING.xxl, justifyContent: 'center' },
+  line: { paddingVertical: (SPACING.xxl - SIZES.iconSmall) / 2 },
+  topAligned: { alignItems: 'flex-start' },
   badges: { flexWrap: 'wrap' },
 });

@@ -50,7 +50,7 @@ export function HotspotList({
         horizontal={isCarousel}
         showsHorizontalScrollIndicator={false}
         initialNumToRender={INITIAL_ROW_COUNT}
-        contentContainerStyle={styles.rows}
+        contentContainerStyle={[styles.rows, isCarousel && styles.carousel]}
         renderItem={({ item }) => (
           <HotspotRow
             hotspot={item}
@@ -89,5 +89,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     zIndex: 1,
   },
+  carousel: { alignItems: 'center' },
   rows: { gap: SPACING.sm, paddingHorizontal: GUTTER },
 });

@@ -9,6 +9,7 @@ import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useRow } from '../../hooks/useRow';
 import type { SwimSurvey } from '../../hooks/useSwimSurvey';
 import { HotspotCard } from '../hotspots/HotspotCard';
+import { LEGEND_HEIGHT } from '../map/MapLegend';
 import { StackScreen } from '../ui/Screen';
 import { HotspotList } from './HotspotList';
 import { SwimActions } from './SwimActions';
@@ -16,9 +17,11 @@ import { SwimMap } from './SwimMap';
 import { SwimMenuButton } from './SwimMenuButton';
 
 /** The list and the card share this height, so that a selection does not resize the map. */
-const PANEL_HEIGHT = 270;
+const PANEL_HEIGHT = 264;
+/** The minimum that shows the clip distances and the landmark. */
+const COMPACT_CARD_HEIGHT = 251;
 /** A compact window lists hotspots in one row, and its card also covers the map's legend. */
-const COMPACT_CARD_HEIGHT = 234;
+const COMPACT_LIST_HEIGHT = COMPACT_CARD_HEIGHT - LEGEND_HEIGHT;
 const PANEL_SCALE_RANGE = { min: 1, max: 1.25 };
 
 interface SwimMapScreenProps {
@@ -35,6 +38,9 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
   const [selectedHotspotId, setSelectedHotspotId] = useState(initialHotspotId ?? null);
   const selectedHotspot = hotspots.find(({ id }) => id === selectedHotspotId) ?? null;
   const closeCard = useCallback(() => setSelectedHotspotId(null), []);
+  const listStyle = isCompact
+    ? { minHeight: COMPACT_LIST_HEIGHT }
+    : { height: PANEL_HEIGHT * panelScale };
 
   return (
     <StackScreen
@@ -50,10 +56,7 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
       <View
         aria-hidden={selectedHotspot !== null}
         collapsable={false}
-        style={[
-          !isCompact && hotspots.length > 0 && { height: PANEL_HEIGHT * panelScale },
-          selectedHotspot && styles.covered,
-        ]}
+        style={[hotspots.length > 0 && listStyle, selectedHotspot && styles.covered]}
       >
         <HotspotList
           survey={survey}
