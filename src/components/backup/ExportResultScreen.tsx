@@ -22,7 +22,11 @@ export function ExportResultScreen({ backup, hasShareError, onShare }: ExportRes
       direction="export"
       status={hasShareError ? 'failed' : 'succeeded'}
       title={hasShareError ? 'Backup could not be shared' : 'Your backup is ready'}
-      hint="It is safe only once you have saved or sent it somewhere off this phone."
+      hint={
+        hasShareError
+          ? 'The file was made, but has not left this phone. Share it again to keep it safe.'
+          : 'It is safe only once you have saved or sent it somewhere off this phone.'
+      }
       footer={
         <>
           <Button
