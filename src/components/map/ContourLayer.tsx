@@ -46,15 +46,16 @@ export const ContourLayer = memo(function ContourLayer({
             strokeWidth={CONTOUR_WIDTH / scale}
           />
         ))}
-        {fadeColor !== undefined && (
-          <Path
-            d={unsurveyedPath}
-            fill={fadeColor}
-            fillOpacity={1 - OPACITIES.unsurveyed}
-            fillRule="evenodd"
-          />
-        )}
       </G>
+      {/* Unclipped, so that it also covers the anti-aliased edge of the clip path. */}
+      {fadeColor !== undefined && (
+        <Path
+          d={unsurveyedPath}
+          fill={fadeColor}
+          fillOpacity={1 - OPACITIES.unsurveyed}
+          fillRule="evenodd"
+        />
+      )}
     </G>
   );
 });

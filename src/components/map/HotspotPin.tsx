@@ -5,7 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { MAP_COLORS, SIZES } from '../../constants/theme';
 import type { HotspotType } from '../../domain/hotspots/hotspot';
-import { PIN_SIZE } from '../../domain/map/layOutAnnotations';
+import { PIN_SIZE } from '../../domain/map/pins';
 import type { ScreenPoint } from '../../domain/map/viewport';
 import { HOTSPOT_ICONS } from '../hotspots/hotspotIcons';
 

@@ -22,6 +22,7 @@ export function MapLabelView({ label: { kind, text, box } }: { label: MapLabel }
     <View
       style={[
         styles.label,
+        kind === 'hotspot' && styles.hotspotLabel,
         {
           left: box.x - box.width / 2,
           top: box.y - box.height / 2,
@@ -54,4 +55,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     borderRadius: RADII.pill,
   },
+  hotspotLabel: { paddingHorizontal: SPACING.xs },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MAP_COLORS } from '../../constants/theme';
 import type { Annotations } from '../../domain/map/layOutAnnotations';
+import { COLLAPSED_PIN_RADIUS } from '../../domain/map/pins';
 import { useTheme } from '../../hooks/useTheme';
 import { HotspotPin } from './HotspotPin';
 import { MapDot } from './MapDot';
@@ -24,15 +25,27 @@ export const MapOverlay = memo(function MapOverlay({ annotations }: { annotation
           <ScreenLine key={hotspot.id} start={swimPoint} end={tip} color={MAP_COLORS.hotspot} />
         ))}
       <MapDot centre={swimPoint} radius={SWIM_DOT_RADIUS} color={colors.primary} />
-      {pins.map(({ hotspot, tip, isSelected }) => (
-        <HotspotPin
-          key={hotspot.id}
-          testID={`hotspot-pin-${hotspot.label}`}
-          tip={tip}
-          type={hotspot.type}
-          isSelected={isSelected}
-        />
-      ))}
+      {pins
+        .filter(({ isCollapsed }) => isCollapsed)
+        .map(({ hotspot, tip }) => (
+          <MapDot
+            key={hotspot.id}
+            centre={tip}
+            radius={COLLAPSED_PIN_RADIUS}
+            color={MAP_COLORS.hotspot}
+          />
+        ))}
+      {pins
+        .filter(({ isCollapsed }) => !isCollapsed)
+        .map(({ hotspot, tip, isSelected }) => (
+          <HotspotPin
+            key={hotspot.id}
+            testID={`hotspot-pin-${hotspot.label}`}
+            tip={tip}
+            type={hotspot.type}
+            isSelected={isSelected}
+          />
+        ))}
       {labels.map((label) => (
         <MapLabelView key={label.key} label={label} />
       ))}

@@ -2,6 +2,7 @@ import { Fragment, useMemo } from 'react';
 
 import { MAP_COLORS } from '../../constants/theme';
 import { convertToPoint } from '../../domain/geometry/position';
+import type { Pin } from '../../domain/map/pins';
 import type { Projection } from '../../domain/map/viewport';
 import { createDepthEstimator } from '../../domain/relief/createDepthEstimator';
 import { useSetting } from '../../hooks/useSetting';
@@ -16,8 +17,9 @@ export function PinStems({
   swim: { wrapLengthM },
   readings,
   hotspots,
+  pins,
   projection,
-}: MapContent & { projection: Projection }) {
+}: MapContent & { pins: readonly Pin[]; projection: Projection }) {
   const method = useSetting('interpolationMethod');
   const stems = useMemo(() => {
     const estimateDepthM = createDepthEstimator(readings, wrapLengthM, method);
@@ -28,6 +30,9 @@ export function PinStems({
     });
   }, [readings, hotspots, wrapLengthM, method]);
 
+  // A collapsed pin is a dot itself, so a second dot would look like another hotspot.
+  const expandedPinIds = pins.filter((pin) => !pin.isCollapsed).map(({ hotspot }) => hotspot.id);
+
   return stems.map(({ id, point, depthM }) => (
     <Fragment key={id}>
       <ScreenLine
@@ -35,11 +40,13 @@ export function PinStems({
         end={projection(point, depthM)}
         color={MAP_COLORS.hotspot}
       />
-      <MapDot
-        centre={projection(point, depthM)}
-        radius={BED_DOT_RADIUS}
-        color={MAP_COLORS.hotspot}
-      />
+      {expandedPinIds.includes(id) && (
+        <MapDot
+          centre={projection(point, depthM)}
+          radius={BED_DOT_RADIUS}
+          color={MAP_COLORS.hotspot}
+        />
+      )}
     </Fragment>
   ));
 }

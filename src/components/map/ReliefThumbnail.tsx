@@ -1,10 +1,13 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 
 import { convertToPoint } from '../../domain/geometry/position';
-import { getThumbnailViewport } from '../../domain/map/getThumbnailViewport';
-import { PIN_SIZE } from '../../domain/map/layOutAnnotations';
+import {
+  getThumbnailCompression,
+  getThumbnailViewport,
+} from '../../domain/map/getThumbnailViewport';
+import { PIN_SIZE } from '../../domain/map/pins';
 import { projectPoint, type Size } from '../../domain/map/viewport';
 import { isInRange } from '../../domain/numbers/range';
 import { computeContourMap } from '../../domain/relief/computeContourMap';
@@ -51,14 +54,19 @@ function SwimRelief({ swim, size }: { swim: Swim; size: Size }) {
   if (readings.length < MIN_READINGS_FOR_RELIEF) return <ReliefPlaceholder />;
   if (!contourMap) return null;
 
-  const viewport = getThumbnailViewport(contourMap.relief, size);
+  const { relief } = contourMap;
+  const compression = getThumbnailCompression(relief.grid, size);
+  const viewport = getThumbnailViewport(relief, { ...size, height: size.height * compression });
   return (
     <>
       <Svg {...size}>
-        <ContourLayer contourMap={contourMap} viewport={viewport} showContours />
+        <G transform={`scale(1 ${1 / compression})`}>
+          <ContourLayer contourMap={contourMap} viewport={viewport} showContours />
+        </G>
       </Svg>
       {hotspots.map((hotspot) => {
-        const tip = projectPoint(convertToPoint(hotspot, swim.wrapLengthM), viewport);
+        const { x, y } = projectPoint(convertToPoint(hotspot, swim.wrapLengthM), viewport);
+        const tip = { x, y: y / compression };
         const isWhole =
           isInRange(tip.x, { min: PIN_SIZE.width, max: size.width - PIN_SIZE.width }) &&
           isInRange(tip.y, { min: PIN_SIZE.height, max: size.height });

@@ -101,7 +101,13 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
               onError={props.onGlError}
             />
           )}
-          <PinStems swim={swim} readings={readings} hotspots={hotspots} projection={projection} />
+          <PinStems
+            swim={swim}
+            readings={readings}
+            hotspots={hotspots}
+            pins={annotations.pins}
+            projection={projection}
+          />
           <MapOverlay annotations={annotations} />
         </View>
       </GestureDetector>

@@ -110,8 +110,8 @@ function SizedTopViewPreview({
         size={size}
         showMarkers
       />
-      <MapOverlay annotations={annotations} />
       <ScreenLine start={annotations.swimPoint} end={targetPoint} color={MAP_COLORS.hotspot} />
+      <MapOverlay annotations={annotations} />
       {targetHotspotType ? (
         <HotspotPin testID="target-pin" tip={targetPoint} type={targetHotspotType} isSelected />
       ) : (

@@ -10,6 +10,10 @@ export function isOverlapping(first: Box, second: Box): boolean {
   );
 }
 
+export function containsPoint(box: Box, point: ScreenPoint): boolean {
+  return isOverlapping(box, { ...point, width: 0, height: 0 });
+}
+
 function isInside({ x, y, width, height }: Box, viewSize: Size): boolean {
   return (
     2 * x >= width &&

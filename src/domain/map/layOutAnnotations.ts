@@ -5,21 +5,20 @@ import type { DepthBand } from '../relief/computeContourMap';
 import { formatLengthMagnitude } from '../units/formatLength';
 import type { LengthUnit } from '../units/units';
 import type { Swim } from '../venues/swim';
-import { createLabelLayout, isOverlapping, type Box } from './labelLayout';
+import { containsPoint, createLabelLayout, isOverlapping, type Box } from './labelLayout';
 import { getMarkerRadius, type ReadingMarker } from './markers';
+import { collapseClusteredPins, findTouchedPin, getPinBox, type Pin } from './pins';
 import { SWIM_POINT, type DistanceRing, type Sector } from './sector';
 import type { Projection, ScreenPoint, Size } from './viewport';
 
-export const PIN_SIZE: Size = { width: 28, height: 36 };
-
-const PIN_TOUCH_SLOP: Size = { width: 20, height: 12 };
 /** An upper estimate for the 12 dp label font; a longer text ends in an ellipsis. */
 const CHARACTER_WIDTH = 7;
 const MAX_LABEL_WIDTH = 150;
 /** From this marker spacing, in dp, each reading shows its own depth. */
 const MIN_SPACING_FOR_READING_DEPTHS = 44;
 
-const MAX_CONTOUR_LABEL_COUNT = 7;
+/** In dp; a lower view labels fewer contours. */
+const VIEW_HEIGHT_PER_CONTOUR_LABEL = 60;
 /** Positions along a rod line, in order of preference. */
 const ROD_LABEL_FRACTIONS = [0.45, 0.6, 0.3, 0.75, 0.9];
 
@@ -43,7 +42,7 @@ export interface Annotations {
   swimPoint: ScreenPoint;
   landmarkPoint: ScreenPoint;
   /** In drawing order. */
-  pins: { hotspot: Hotspot; tip: ScreenPoint; isSelected: boolean; rodNumbers: number[] }[];
+  pins: Pin[];
   labels: MapLabel[];
 }
 
@@ -63,10 +62,6 @@ interface AnnotationInput {
     markerSpacing: number;
     lengthUnit: LengthUnit;
   };
-}
-
-export function getPinBox({ x, y }: ScreenPoint): Box {
-  return { x, y: y - PIN_SIZE.height / 2, ...PIN_SIZE };
 }
 
 export function getLabelSize(kind: MapLabel['kind'], text: string): Size {
@@ -126,29 +121,33 @@ export function layOutAnnotations({
     addLabel(key, kind, text, [centres[firstSide], ...Object.values(centres)]);
   }
 
-  const pins = hotspots
-    .map((hotspot) => ({
+  function addPinLabel(pin: Pin) {
+    if (pin.isCollapsed) return;
+    addAdjacentLabel(pin.hotspot.id, 'hotspot', pin.hotspot.label, getPinBox(pin), 'above');
+  }
+
+  const pins = collapseClusteredPins(
+    hotspots.map((hotspot) => ({
       hotspot,
       tip: projection(convertToPoint(hotspot, swim.wrapLengthM)),
       isSelected: hotspot.id === selectedHotspotId,
       rodNumbers: rodLines
         .filter(({ hotspotId }) => hotspotId === hotspot.id)
         .map(({ rodNo }) => rodNo),
-    }))
-    .sort((a, b) => Number(a.isSelected) - Number(b.isSelected) || a.tip.y - b.tip.y);
-  // The selected hotspot is labelled before the other pins can take its room.
-  for (const isSelected of [true, false]) {
-    const pinGroup = pins.filter((pin) => pin.isSelected === isSelected).reverse();
-    for (const { tip } of pinGroup) layout.reserveBox(getPinBox(tip));
-    for (const { hotspot, tip } of pinGroup) {
-      addAdjacentLabel(hotspot.id, 'hotspot', hotspot.label, getPinBox(tip), 'above');
-    }
-  }
+    })),
+  ).sort((a, b) => Number(a.isSelected) - Number(b.isSelected) || a.tip.y - b.tip.y);
+  const selectedPins = pins.filter(({ isSelected }) => isSelected);
+  const otherPins = pins.filter(({ isSelected }) => !isSelected).reverse();
+  // The selected hotspot is labelled before the boxes of the other pins are reserved.
+  for (const pin of selectedPins) layout.reserveBox(getPinBox(pin));
+  selectedPins.forEach(addPinLabel);
+  for (const pin of otherPins) layout.reserveBox(getPinBox(pin));
 
   const swimPoint = projection(SWIM_POINT);
   const landmarkPoint = projection({ xM: 0, yM: sector.radiusM });
   const landmarkBox = { ...landmarkPoint, width: 6, height: 6 };
   addAdjacentLabel('landmark', 'landmark', swim.landmark ?? 'Landmark', landmarkBox, 'above');
+  otherPins.forEach(addPinLabel);
   addAdjacentLabel('swim', 'swim', swim.name, { ...swimPoint, width: 14, height: 14 }, 'below');
   for (const { hotspot, tip, rodNumbers } of pins.filter((pin) => pin.rodNumbers.length > 0)) {
     const centres = ROD_LABEL_FRACTIONS.map((fraction) => ({
@@ -196,7 +195,8 @@ export function layOutAnnotations({
       );
     }
   } else {
-    const stride = Math.ceil(depths.bands.length / MAX_CONTOUR_LABEL_COUNT);
+    const maxLabelCount = size.height / VIEW_HEIGHT_PER_CONTOUR_LABEL;
+    const stride = Math.ceil(depths.bands.length / maxLabelCount);
     for (const { depthM, labelAnchors } of depths.bands.filter(
       (_, index) => index % stride === 0,
     )) {
@@ -211,16 +211,11 @@ export function layOutAnnotations({
   return { swimPoint, landmarkPoint, pins, labels };
 }
 
-/** The hotspot whose pin or label is under `touch`; of overlapping pins, the top one. */
+/** The hotspot whose pin or label is under `touch`. */
 export function findTouchedHotspotId(
   { pins, labels }: Pick<Annotations, 'pins' | 'labels'>,
   touch: ScreenPoint,
 ): string | null {
-  const pin = pins
-    .filter(({ tip }) => isOverlapping(getPinBox(tip), { ...touch, ...PIN_TOUCH_SLOP }))
-    .at(-1);
-  const label = labels.find(
-    ({ kind, box }) => kind === 'hotspot' && isOverlapping(box, { ...touch, width: 0, height: 0 }),
-  );
-  return label?.key ?? pin?.hotspot.id ?? null;
+  const label = labels.find(({ kind, box }) => kind === 'hotspot' && containsPoint(box, touch));
+  return label?.key ?? findTouchedPin(pins, touch)?.hotspot.id ?? null;
 }

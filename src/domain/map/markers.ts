@@ -3,8 +3,9 @@ import { polygonArea } from 'd3-polygon';
 import { convertToPoint, type Point } from '../geometry/position';
 import { clampToRange, type Range } from '../numbers/range';
 import type { Reading } from '../readings/reading';
+import { MIN_READINGS_FOR_RELIEF } from '../relief/grid';
 import { getSurveyOutline } from '../relief/surveyArea';
-import type { Projection, ScreenPoint } from './viewport';
+import { getScreenDistance, type Projection, type ScreenPoint } from './viewport';
 
 const MARKER_RADIUS_RANGE: Range = { min: 1.3, max: 6 };
 const MARKER_RADIUS_PER_SPACING = 0.13;
@@ -21,7 +22,8 @@ export function createMarkers(readings: readonly Reading[], wrapLengthM: number)
 
 /** The side of the square that each marker would have if all were spread evenly. */
 export function getMarkerSpacingM(markers: readonly ReadingMarker[]): number {
-  if (markers.length === 0) return Infinity;
+  // With no relief beneath them, markers have their maximum size and show their depths.
+  if (markers.length < MIN_READINGS_FOR_RELIEF) return Infinity;
   const areaM2 = Math.abs(polygonArea(getSurveyOutline(markers.map(({ point }) => point))));
   return Math.sqrt(areaM2 / markers.length);
 }
@@ -40,8 +42,7 @@ export function findTouchedMarker(
   let nearestMarker = null;
   let nearestDistance = TOUCH_RADIUS;
   for (const marker of markers) {
-    const { x, y } = projection(marker.point, marker.reading.depthM);
-    const distance = Math.hypot(x - touch.x, y - touch.y);
+    const distance = getScreenDistance(projection(marker.point, marker.reading.depthM), touch);
     if (distance > nearestDistance) continue;
     nearestMarker = marker;
     nearestDistance = distance;

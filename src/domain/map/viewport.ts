@@ -49,3 +49,7 @@ export function projectPoint({ xM, yM }: Point, viewport: Viewport): ScreenPoint
 export function unprojectPoint({ x, y }: ScreenPoint, viewport: Viewport): Point {
   return { xM: (x - viewport.x) / viewport.scale, yM: (viewport.y - y) / viewport.scale };
 }
+
+export function getScreenDistance(first: ScreenPoint, second: ScreenPoint): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}

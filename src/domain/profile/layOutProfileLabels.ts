@@ -1,10 +1,6 @@
 import { createLabelLayout } from '../map/labelLayout';
-import {
-  getAdjacentCentres,
-  getLabelSize,
-  getPinBox,
-  type MapLabel,
-} from '../map/layOutAnnotations';
+import { getAdjacentCentres, getLabelSize, type MapLabel } from '../map/layOutAnnotations';
+import { getPinBox } from '../map/pins';
 import type { Size } from '../map/viewport';
 import type { Reading } from '../readings/reading';
 import { formatLengthMagnitude } from '../units/formatLength';
@@ -40,7 +36,7 @@ export function layOutProfileLabels(
   const layout = createLabelLayout({ width: size.width, height: plot.bottom });
   const labels: MapLabel[] = [];
   const markerSize = { width: 2 * PROFILE_MARKER_RADIUS, height: 2 * PROFILE_MARKER_RADIUS };
-  const getHotspotBox = (wraps: number) => getPinBox({ x: getX(wraps), y: plot.top });
+  const getHotspotBox = (wraps: number) => getPinBox({ tip: { x: getX(wraps), y: plot.top } });
   for (const { wraps } of hotspots) layout.reserveBox(getHotspotBox(wraps));
   for (const { wraps, depthM } of readings)
     layout.reserveBox({ x: getX(wraps), y: getY(depthM), ...markerSize });

@@ -1,5 +1,10 @@
 import { findTouchedHotspotId, layOutAnnotations } from '../../../src/domain/map/layOutAnnotations';
-import { createMarkers, findTouchedMarker } from '../../../src/domain/map/markers';
+import {
+  createMarkers,
+  findTouchedMarker,
+  getMarkerRadius,
+  getMarkerSpacingM,
+} from '../../../src/domain/map/markers';
 import { listDistanceRings } from '../../../src/domain/map/sector';
 import { projectPoint } from '../../../src/domain/map/viewport';
 
@@ -30,13 +35,61 @@ function listTexts({ labels }, kind) {
   return labels.filter((label) => label.kind === kind).map(({ text }) => text);
 }
 
-describe('hotspot labels', () => {
-  const hotspots = Array.from({ length: 8 }, (_, index) => ({
+/** Eight hotspots on an arc; 1° is about 4.2 dp, and the first tip is at (180, 130). */
+function createHotspots(spacingDeg) {
+  return Array.from({ length: 8 }, (_, index) => ({
     id: `hotspot-${index}`,
     label: `Gravel bar ${index}`,
-    angleDeg: 3 * index,
+    angleDeg: spacingDeg * index,
     wraps: 15,
   }));
+}
+
+describe('a cluster of four pins', () => {
+  const hotspots = createHotspots(2).slice(0, 4);
+
+  function listExpandedPinIds(values) {
+    const { pins } = layOutMap({ hotspots, ...values });
+    return pins.filter(({ isCollapsed }) => !isCollapsed).map(({ hotspot }) => hotspot.id);
+  }
+
+  it('is collapsed', () => {
+    expect(listExpandedPinIds()).toEqual([]);
+  });
+
+  it('has no labels', () => {
+    expect(listTexts(layOutMap({ hotspots }), 'hotspot')).toEqual([]);
+  });
+
+  it('is expanded without its fourth pin', () => {
+    expect(listExpandedPinIds({ hotspots: hotspots.slice(0, 3) })).toHaveLength(3);
+  });
+
+  it('is expanded at three times the scale', () => {
+    const zoomedProjection = (point) => projectPoint(point, { x: 180, y: 850, scale: 12 });
+    expect(listExpandedPinIds({ projection: zoomedProjection })).toHaveLength(4);
+  });
+
+  it('keeps the selected pin expanded', () => {
+    expect(listExpandedPinIds({ selectedHotspotId: 'hotspot-2' })).toEqual(['hotspot-2']);
+  });
+
+  it('keeps a pin with a rod expanded', () => {
+    const rodLines = [{ rodNo: 1, hotspotId: 'hotspot-1' }];
+    expect(listExpandedPinIds({ rodLines })).toEqual(['hotspot-1']);
+  });
+
+  it('resolves a touch to the nearest pin', () => {
+    expect(findTouchedHotspotId(layOutMap({ hotspots }), { x: 189, y: 135 })).toBe('hotspot-1');
+  });
+});
+
+it('draws the marker of a single reading at the maximum radius', () => {
+  expect(getMarkerRadius(getMarkerSpacingM(markers.slice(0, 1)))).toBe(6);
+});
+
+describe('hotspot labels', () => {
+  const hotspots = createHotspots(5);
 
   it('do not overlap', () => {
     const boxes = layOutMap({ hotspots })
@@ -58,6 +111,11 @@ describe('hotspot labels', () => {
     expect(listTexts(layOutMap({ hotspots, selectedHotspotId: 'hotspot-5' }), 'hotspot')).toContain(
       'Gravel bar 5',
     );
+  });
+
+  it('do not displace the landmark label', () => {
+    const annotations = layOutMap({ hotspots: [{ ...hotspots[0], wraps: 18.5 }] });
+    expect(listTexts(annotations, 'landmark')).toEqual(['Oak']);
   });
 
   it('share one rod label per hotspot', () => {
