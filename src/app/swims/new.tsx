@@ -5,7 +5,11 @@ import { NewSwimForm } from '../../components/venues/NewSwimForm';
 import { useRow } from '../../hooks/useRow';
 
 export default function NewSwimRoute() {
-  const { venueId } = useLocalSearchParams<{ venueId: string }>();
+  const { venueId, shouldNavigateBack } = useLocalSearchParams<{
+    venueId: string;
+    shouldNavigateBack?: string;
+  }>();
   const venue = useRow('venues', venueId);
-  return venue ? <NewSwimForm venue={venue} /> : <NotFoundScreen />;
+  if (!venue) return <NotFoundScreen />;
+  return <NewSwimForm venue={venue} shouldNavigateBack={shouldNavigateBack === 'true'} />;
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import { swimSchema } from '../../domain/venues/swim';
 import type { Venue } from '../../domain/venues/venue';
+import { navigateBack } from '../../hooks/navigateBack';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
@@ -10,7 +11,13 @@ import { saveRow } from '../../services/database/rows';
 import { FormScreen } from '../ui/FormScreen';
 import { SwimFields } from './SwimFields';
 
-export function NewSwimForm({ venue }: { venue: Venue }) {
+interface NewSwimFormProps {
+  venue: Venue;
+  /** A save returns to the previous screen instead of opening the new swim's map. */
+  shouldNavigateBack: boolean;
+}
+
+export function NewSwimForm({ venue, shouldNavigateBack }: NewSwimFormProps) {
   const { clock, createId } = useServices();
   const { writeDiary } = useStores();
   const wrapLengthM = useSetting('defaultWrapM');
@@ -23,7 +30,7 @@ export function NewSwimForm({ venue }: { venue: Venue }) {
       createdAt: clock.getTimestamp(),
     },
     onSave: (values) => writeDiary((database) => saveRow(database, 'swims', values)),
-    onSaved: ({ id }) => router.replace(`/swims/${id}`),
+    onSaved: ({ id }) => (shouldNavigateBack ? navigateBack() : router.replace(`/swims/${id}`)),
   });
   return (
     <FormScreen form={form} title="New swim" subtitle={venue.name}>
