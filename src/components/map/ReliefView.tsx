@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { filterReliefLabels } from '../../domain/map/filterReliefLabels';
 import { getMarkerRadius } from '../../domain/map/markers';
 import { createPerspective } from '../../domain/map/orbitCamera';
 import { projectPoint, type Projection, type Size } from '../../domain/map/viewport';
@@ -69,6 +70,10 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
     scale,
     size,
   });
+  const labels = filterReliefLabels(
+    annotations.labels,
+    geometry.markers.map(({ point, reading }) => projection(point, reading.depthM)),
+  );
   const markerRadius = showMarkers ? getMarkerRadius(geometry.markerSpacingM * scale) : null;
   const scene = useMemo(
     () => (
@@ -108,7 +113,7 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
             pins={annotations.pins}
             projection={projection}
           />
-          <MapOverlay annotations={annotations} />
+          <MapOverlay annotations={{ ...annotations, labels }} />
         </View>
       </GestureDetector>
       <MapLegend

@@ -5,7 +5,13 @@ import { MAP_COLORS, SPACING } from '../../constants/theme';
 import { convertToPoint, getDistanceM, type PolarPosition } from '../../domain/geometry/position';
 import type { HotspotType } from '../../domain/hotspots/hotspot';
 import { layOutAnnotations } from '../../domain/map/layOutAnnotations';
-import { fitViewport, projectPoint, type Projection, type Size } from '../../domain/map/viewport';
+import {
+  fitViewport,
+  LABELLED_FRAME_PADDING,
+  projectPoint,
+  type Projection,
+  type Size,
+} from '../../domain/map/viewport';
 import { computeContourMap } from '../../domain/relief/computeContourMap';
 import { MIN_READINGS_FOR_RELIEF } from '../../domain/relief/grid';
 import { useRelief } from '../../hooks/useRelief';
@@ -19,6 +25,7 @@ import { TopViewDrawing } from './TopViewDrawing';
 import { useMapGeometry } from './useMapGeometry';
 
 const FLOAT_RADIUS = 9;
+const MIN_PADDING = SPACING.sm;
 const MIN_LABELLED_HEIGHT = 230;
 /** The frame follows the target in these increments, so that most steps redraw only the target. */
 const FRAME_ANGLE_INCREMENT_DEG = 15;
@@ -79,19 +86,21 @@ function SizedTopViewPreview({
       xM: closeUpCentre.xM + offsetM,
       yM: closeUpCentre.yM + offsetM,
     }));
-    return fitViewport(
-      isCloseUp ? closeUpCorners : framePoints,
-      size,
-      hasLabels ? undefined : SPACING.sm,
-    );
+    const points = isCloseUp ? closeUpCorners : framePoints;
+    if (!hasLabels) return fitViewport(points, size, MIN_PADDING);
+    // The swim has no label, so all but MIN_PADDING of the bottom padding lies below the view.
+    const height = size.height + LABELLED_FRAME_PADDING - MIN_PADDING;
+    return fitViewport(points, { ...size, height });
   }, [hasLabels, isCloseUp, closeUpCentre, framePoints, size]);
   const annotations = useMemo(() => {
     const projection: Projection = (point) => projectPoint(point, viewport);
     const layout = layOutAnnotations({ swim, hotspots, sector, rings, size, projection });
-    // Hotspot names would hide too much of this small map.
+    // Hotspot and swim names would hide too much of this small map.
     return {
       ...layout,
-      labels: layout.labels.filter(({ kind }) => hasLabels && kind !== 'hotspot'),
+      labels: layout.labels.filter(
+        ({ kind }) => hasLabels && kind !== 'hotspot' && kind !== 'swim',
+      ),
     };
   }, [swim, hotspots, sector, rings, size, viewport, hasLabels]);
   const targetPoint = projectPoint(targetPosition, viewport);

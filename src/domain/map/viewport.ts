@@ -21,7 +21,7 @@ export interface Viewport extends ScreenPoint {
 export type Projection = (point: Point, depthM?: number) => ScreenPoint;
 
 /** Room for the landmark, the ring labels and the swim's name. */
-const LABELLED_FRAME_PADDING = 26;
+export const LABELLED_FRAME_PADDING = 26;
 const MIN_FRAME_LENGTH = 40;
 
 /** The largest viewport that shows all `points`, centred in `size`. */
