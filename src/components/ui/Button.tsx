@@ -1,10 +1,10 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SIZES, SPACING, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
 import { layoutStyles, Row } from './layout';
+import { PrimaryGradient } from './PrimaryGradient';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -47,14 +47,7 @@ export function Button({
         style,
       ]}
     >
-      {isPrimary && (
-        <LinearGradient
-          colors={[colors.primaryGradientStart, colors.primaryGradientEnd]}
-          start={[0, 0]}
-          end={[1, 1]}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {isPrimary && <PrimaryGradient />}
       <Row style={styles.content}>
         {icon && (
           <Icon name={icon} color={foreground} size={isCompact ? SIZES.iconSmall : SIZES.icon} />

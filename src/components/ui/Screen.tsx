@@ -46,7 +46,13 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps) {
   return (
     <Screen hasTabBar>
       <Row style={styles.header}>
-        <Text role="heading" variant="title" style={layoutStyles.fill}>
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          style={layoutStyles.fill}
+        >
           {title}
         </Text>
         {headerAction}
@@ -57,6 +63,7 @@ export function TabScreen({ title, headerAction, children }: TabScreenProps) {
 }
 
 export function StackScreen({ title, subtitle, headerAction, footer, children }: StackScreenProps) {
+  const { colors } = useTheme();
   return (
     <Screen>
       <Row style={styles.header}>
@@ -74,7 +81,7 @@ export function StackScreen({ title, subtitle, headerAction, footer, children }:
         <View style={styles.headerAction}>{headerAction}</View>
       </Row>
       <View style={layoutStyles.fill}>{children}</View>
-      {footer && <Row style={styles.footer}>{footer}</Row>}
+      {footer && <Row style={[styles.footer, { borderColor: colors.border }]}>{footer}</Row>}
     </Screen>
   );
 }
@@ -82,5 +89,5 @@ export function StackScreen({ title, subtitle, headerAction, footer, children }:
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.header, paddingHorizontal: GUTTER },
   headerAction: { minWidth: SIZES.touchTarget },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm },
+  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, borderTopWidth: SIZES.border },
 });

@@ -50,6 +50,8 @@ export function SegmentedControl<Value extends OptionValue>({
                 variant="bodyStrong"
                 color={isSelected ? 'onPrimary' : 'textMuted'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {option.label}
               </Text>

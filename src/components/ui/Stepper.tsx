@@ -7,7 +7,7 @@ import { applySteps, type StepResult } from '../../domain/numbers/applySteps';
 import { clampToRange, type Range } from '../../domain/numbers/range';
 import { playStepHaptic } from '../../services/haptics';
 import type { IconName } from './Icon';
-import { layoutStyles, Row } from './layout';
+import { Row } from './layout';
 import { StepButton } from './StepButton';
 import { Text } from './Text';
 
