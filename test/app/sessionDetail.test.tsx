@@ -207,6 +207,16 @@ describe('adding a past trip', () => {
     expect(screen).toHavePathname(`/sessions/${pastTrip.id}`);
   });
 
+  it('returns to the trip after adding a swim for it', async () => {
+    renderApp(services, '/sessions/new');
+    await pressButton('Swim: Peg 4');
+    await pressButton('New swim');
+    await pressButton('New swim at North Lake');
+    await enterText('Name', 'Reed bay');
+    await pressButton('Save');
+    expect(screen).toHavePathname('/sessions/new');
+  });
+
   it('keeps the input on a full disk', async () => {
     await enterPastTrip();
     fillDisk(database);

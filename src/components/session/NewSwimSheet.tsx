@@ -10,8 +10,14 @@ import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
+export interface NewSwimSheetProps {
+  /** The swim form returns to the current screen instead of opening the new swim's map. */
+  shouldNavigateBack?: boolean;
+  onClose: () => void;
+}
+
 /** Leads to the swim form of a chosen venue, or to the venue form. */
-export function NewSwimSheet({ onClose }: { onClose: () => void }) {
+export function NewSwimSheet({ shouldNavigateBack = false, onClose }: NewSwimSheetProps) {
   const venues = useDiaryQuery(listVenues);
   const hasVenues = venues.length > 0;
   return (
@@ -41,7 +47,12 @@ export function NewSwimSheet({ onClose }: { onClose: () => void }) {
               aria-label={`New swim at ${name}`}
               title={name}
               leading={<IconTile icon="waves" />}
-              onPress={() => router.navigate({ pathname: '/swims/new', params: { venueId: id } })}
+              onPress={() =>
+                router.navigate({
+                  pathname: '/swims/new',
+                  params: { venueId: id, shouldNavigateBack: String(shouldNavigateBack) },
+                })
+              }
             />
           ))}
         </RowGroup>

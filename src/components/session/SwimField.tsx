@@ -35,6 +35,7 @@ export function SwimField<Values extends FieldValues>({
       {isPickerOpen && (
         <SwimPicker
           title="Where did you fish?"
+          shouldNavigateBack
           onPick={field.onChange}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -12,15 +12,14 @@ import { layoutStyles } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
-import { NewSwimSheet } from './NewSwimSheet';
+import { NewSwimSheet, type NewSwimSheetProps } from './NewSwimSheet';
 
 /** A sheet is not virtualised, so it shows swims in pages. */
 const SWIM_PAGE_SIZE = 12;
 
-interface SwimPickerProps {
+interface SwimPickerProps extends NewSwimSheetProps {
   title: string;
   onPick: (swimId: string) => void;
-  onClose: () => void;
 }
 
 /** A sheet of swims, the last fished first. It reopens after a venue or swim form that it led to. */
@@ -28,11 +27,12 @@ export function SwimPicker(props: SwimPickerProps) {
   return useIsFocused() && <SwimSheet {...props} />;
 }
 
-function SwimSheet({ title, onPick, onClose }: SwimPickerProps) {
+function SwimSheet({ title, shouldNavigateBack, onPick, onClose }: SwimPickerProps) {
   const swims = useDiaryQuery(listSwimChoices);
   const [isAddingSwim, setIsAddingSwim] = useState(swims.length === 0);
   const [shownCount, setShownCount] = useState(SWIM_PAGE_SIZE);
-  if (isAddingSwim) return <NewSwimSheet onClose={onClose} />;
+  if (isAddingSwim)
+    return <NewSwimSheet shouldNavigateBack={shouldNavigateBack} onClose={onClose} />;
   return (
     <Sheet
       title={title}
