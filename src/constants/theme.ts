@@ -111,6 +111,8 @@ export const OPACITIES = {
   unsurveyed: 0.16,
 };
 export const TRANSITION_DURATION_MS = 180;
+/** The longest time between the two presses of a double tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 300;
 
 /** Android selects a weight by font family, not by fontWeight. */
 export const FONTS = {

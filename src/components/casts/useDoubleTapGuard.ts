@@ -1,11 +1,11 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef } from 'react';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../constants/theme';
 import { isInRange, type Range } from '../../domain/numbers/range';
 import { useServices } from '../../hooks/useServices';
 
-/** The time between the two presses of a double tap. */
-const DOUBLE_TAP_RANGE_MS: Range = { min: 0, max: 300 };
+const DOUBLE_TAP_RANGE_MS: Range = { min: 0, max: DOUBLE_TAP_INTERVAL_MS };
 
 /**
  * Detects the second press of a double tap. The guard also starts on focus, because the button

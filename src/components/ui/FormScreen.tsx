@@ -13,6 +13,7 @@ import { GUTTER, SIZES, SPACING } from '../../constants/theme';
 import type { DiaryForm } from '../../hooks/useDiaryForm';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconButton } from './IconButton';
 import { Column, layoutStyles, Row } from './layout';
 import { Notice } from './Notice';
@@ -77,6 +78,7 @@ export function FormScreen<Values extends FieldValues>({
           </Row>
         </Column>
       </KeyboardStickyView>
+      <DoubleTapBlocker />
     </StackScreen>
   );
 }

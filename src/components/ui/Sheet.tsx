@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -6,14 +6,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADII, SPACING, TRANSITION_DURATION_MS } from '../../constants/theme';
 import { useHardwareBackPress } from '../../hooks/useHardwareBackPress';
 import { useTheme } from '../../hooks/useTheme';
+import { DoubleTapBlocker } from './DoubleTapBlocker';
 import { IconButton } from './IconButton';
 import { layoutStyles, Row } from './layout';
 import { Overlay } from './OverlayHost';
 import { Text } from './Text';
 
 const SLIDE_DISTANCE = 48;
-/** The second tap of a double tap must not press whatever has appeared under the finger. */
-const TOUCH_GUARD_DURATION_MS = 300;
 
 interface SheetProps {
   title: string;
@@ -36,18 +35,12 @@ function SheetPanel({ title, children, footer, onClose }: SheetProps) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
-  const [isTouchable, setIsTouchable] = useState(false);
 
   useEffect(() => {
     Keyboard.dismiss();
     // withTiming skips the animation when the system's Reduce Motion setting is on.
     progress.set(withTiming(1, { duration: TRANSITION_DURATION_MS }));
   }, [progress]);
-
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsTouchable(true), TOUCH_GUARD_DURATION_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
 
   useHardwareBackPress(onClose);
 
@@ -87,7 +80,7 @@ function SheetPanel({ title, children, footer, onClose }: SheetProps) {
         </ScrollView>
         {footer && <Row style={styles.footer}>{footer}</Row>}
       </Animated.View>
-      {!isTouchable && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      <DoubleTapBlocker />
     </View>
   );
 }

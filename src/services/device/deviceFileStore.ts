@@ -14,13 +14,11 @@ export const deviceFileStore: FileStore = {
   async listDirectory(directoryUri) {
     const directory = new Directory(directoryUri);
     if (!directory.exists) return [];
-    return directory
-      .list()
-      .map((entry) => ({
-        name: entry.name,
-        uri: entry.uri,
-        isDirectory: entry instanceof Directory,
-      }));
+    return directory.list().map((entry) => ({
+      name: entry.name,
+      uri: entry.uri,
+      isDirectory: entry instanceof Directory,
+    }));
   },
   deleteDirectory: async (directoryUri) => deleteIfPresent(new Directory(directoryUri)),
   copyFile: async (sourceUri, destinationUri) => new File(sourceUri).copy(new File(destinationUri)),
