@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { useEffect, useCallback, useRef, type ReactNode } from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -36,7 +36,7 @@ export function ToastHost({ children }: { children: ReactNode }) {
         position="top"
         animated={false}
         duration={TOAST_DURATION_MS}
-        MessageComponent={Toast}
+        MessageComponent={MemoizedToast}
       />
     </ToastContext>
   );
@@ -79,6 +79,9 @@ function Toast({ message: { message, isError, onUndo } }: { message: ToastOption
     </View>
   );
 }
+
+// FlashMessage renders twice for each message, with new values for props that Toast ignores.
+const MemoizedToast = memo(Toast, (previous, next) => previous.message === next.message);
 
 const styles = StyleSheet.create({
   toast: {
