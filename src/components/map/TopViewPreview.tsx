@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { MAP_COLORS, SPACING } from '../../constants/theme';
@@ -56,14 +56,12 @@ function roundAwayFromZero(value: number, increment: number): number {
 
 function SizedTopViewPreview({
   swim,
+  readings,
   hotspots,
   target,
   targetHotspotType,
   size,
-  ...props
 }: TopViewPreviewProps & { size: Size }) {
-  // A save shows its result first; the map follows in a later render.
-  const readings = useDeferredValue(props.readings);
   const angleDeg = roundAwayFromZero(target.angleDeg, FRAME_ANGLE_INCREMENT_DEG);
   const wraps = roundAwayFromZero(target.wraps, FRAME_WRAPS_INCREMENT);
   const framedPosition = useMemo(() => ({ angleDeg, wraps }), [angleDeg, wraps]);
