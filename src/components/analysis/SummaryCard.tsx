@@ -4,6 +4,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { SPECIES_LABELS } from '../../data/species';
 import type { AnalysisFilter } from '../../domain/analysis/analysisFilter';
 import { SPECIES } from '../../domain/catches/catch';
+import { inflectNoun } from '../../domain/text/formatCount';
 import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import { openCatchList } from '../../hooks/openCatchList';
 import { useSetting } from '../../hooks/useSetting';
@@ -33,7 +34,7 @@ export function SummaryCard({ overview, filter }: { overview: Overview; filter: 
             value: formatOptionalWeight(heaviestCatch?.weightKg ?? null, weightUnit),
           },
           {
-            label: sessionCounts.length === 1 ? 'Session' : 'Sessions',
+            label: inflectNoun(sessionCounts.length, 'Session'),
             value: String(sessionCounts.length),
           },
         ]}

@@ -6,6 +6,7 @@ import {
   snapToDisplayedStep,
   type SwimMeasurement,
 } from '../../domain/readings/stepScales';
+import { inflectNoun } from '../../domain/text/formatCount';
 import { formatLength, formatLengthMagnitude } from '../../domain/units/formatLength';
 import { useSetting } from '../../hooks/useSetting';
 import { Stepper, type StepperProps } from '../ui/Stepper';
@@ -32,7 +33,7 @@ export function DistanceStepper({
     swim.distanceMode === 'wraps'
       ? {
           valueText: formatWrapsMagnitude(value),
-          unitText: `${value === 1 ? 'wrap' : 'wraps'} · ${formatLength(distanceM, lengthUnit)}`,
+          unitText: `${inflectNoun(value, 'wrap')} · ${formatLength(distanceM, lengthUnit)}`,
         }
       : { valueText: formatLengthMagnitude(distanceM, lengthUnit), unitText: lengthUnit };
   const scale = getDistanceStepScale(swim, lengthUnit, stepWraps);
