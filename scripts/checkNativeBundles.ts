@@ -10,8 +10,6 @@ const EXPECTED_FONT_NAMES = [
   'Inter_600SemiBold',
   'Inter_700Bold',
   'MaterialCommunityIcons',
-  // Not drawn by the app: expo-router imports it on Android, and only a Metro alias removes it.
-  'MaterialSymbols_400Regular',
 ];
 const DEVELOPMENT_SOURCE_PATTERN =
   /^\/?(dev|test|e2e|benchmarks|scripts)\/|node_modules\/(sql\.js|fflate|idb-keyval|react-native-web)\//;
