@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { DateRange } from '../../domain/analysis/dateRange';
 import { getLocalDate, type LocalDate } from '../../domain/time/timestamp';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { DateTimeInput } from '../form/DateTimeInput';
 import { Button } from '../ui/Button';
 import { Field } from '../ui/Field';
@@ -16,7 +16,7 @@ interface DateRangeSheetProps {
 }
 
 export function DateRangeSheet({ initialRange, onApply, onClose }: DateRangeSheetProps) {
-  const today = getLocalDate(useServices().clock.getTimestamp());
+  const today = getLocalDate(useCurrentTimestamp());
   const [firstDate, setFirstDate] = useState(initialRange?.firstDate ?? today);
   const [lastDate, setLastDate] = useState(initialRange?.lastDate ?? today);
   const isReversed = lastDate < firstDate;

@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { GUTTER, SIZES, SPACING, type AccentName } from '../../constants/theme';
 import type { SessionWithLocation } from '../../domain/session/session';
 import { formatDate } from '../../domain/time/formatTime';
-import { useServices } from '../../hooks/useServices';
+import { MS_PER_MINUTE } from '../../domain/time/timestamp';
+import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
 import { useSetting } from '../../hooks/useSetting';
 import type { ComparedSession, SessionPair } from '../../services/analysis/sessionComparison';
 import { Button } from '../ui/Button';
@@ -23,7 +24,7 @@ interface SessionComparisonProps {
 }
 
 export function SessionComparison({ left, right, onChangeSession }: SessionComparisonProps) {
-  const nowMs = useServices().clock.getTimeMs();
+  const nowMs = useCurrentTimeMs(MS_PER_MINUTE);
   const weightUnit = useSetting('weightUnit');
   const rightFigures = listFigures(right, weightUnit, nowMs);
   const rightDetails = listDetails(right);

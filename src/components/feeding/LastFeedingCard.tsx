@@ -2,8 +2,8 @@ import type { FeedingEntry } from '../../domain/entries/feedingEntry';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatDayAndTime } from '../../domain/time/formatTime';
 import { formatWeight } from '../../domain/units/formatWeight';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useRow } from '../../hooks/useRow';
-import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { describeFeeding } from '../entries/describeEntries';
 import { Button } from '../ui/Button';
@@ -19,7 +19,7 @@ export function LastFeedingCard({
   feeding: FeedingEntry;
   onRepeat: () => void;
 }) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const weightUnit = useSetting('weightUnit');
   const hotspot = useRow('hotspots', feeding.hotspotId);
   return (
@@ -28,7 +28,7 @@ export function LastFeedingCard({
         <ListRow
           title={describeFeeding(feeding)}
           subtitle={joinParts([
-            formatDayAndTime(feeding.at, clock.getTimestamp()),
+            formatDayAndTime(feeding.at, now),
             feeding.quantityKg !== null && formatWeight(feeding.quantityKg, weightUnit),
             hotspot?.label,
           ])}

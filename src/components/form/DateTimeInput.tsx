@@ -3,6 +3,7 @@ import { Keyboard, Platform } from 'react-native';
 
 import { formatDate, formatDayAndTime } from '../../domain/time/formatTime';
 import type { WallClockTime } from '../../domain/time/timestamp';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
 import type { DateTimePickerProps } from '../../services/Services';
@@ -29,13 +30,14 @@ export function DateTimeInput({
   initialPickerValue,
   onChange,
 }: DateTimeInputProps) {
-  const { DateTimePicker, clock } = useServices();
+  const { DateTimePicker } = useServices();
+  const now = useCurrentTimestamp();
   const { colorScheme } = useTheme();
   const [isOpen, setIsOpen] = useState(false);
 
   function formatValue(): string {
     if (mode === 'date') return value === null ? 'Choose a date' : formatDate(value);
-    return value === null ? 'Choose a time' : formatDayAndTime(value, clock.getTimestamp());
+    return value === null ? 'Choose a time' : formatDayAndTime(value, now);
   }
 
   return (

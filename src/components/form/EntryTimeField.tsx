@@ -3,6 +3,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { snapToSessionStart } from '../../domain/entries/entryTime';
 import type { Session } from '../../domain/session/session';
 import type { Timestamp } from '../../domain/time/timestamp';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useServices } from '../../hooks/useServices';
 import { applyDeviceUtcOffset } from '../../services/applyDeviceUtcOffset';
 import type { BoundFieldProps } from './BoundFieldProps';
@@ -21,6 +22,7 @@ export function EntryTimeField<Values extends FieldValues>({
   ...props
 }: EntryTimeFieldProps<Values>) {
   const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const isNewEntry = useFormState({ control: props.control }).defaultValues?.sequence === 0;
 
   function adjustTime(at: Timestamp): Timestamp {
@@ -39,7 +41,7 @@ export function EntryTimeField<Values extends FieldValues>({
     <DateTimeField
       {...props}
       label="Time"
-      initialPickerTime={session?.startAt ?? clock.getTimestamp()}
+      initialPickerTime={session?.startAt ?? now}
       adjustTime={adjustTime}
     />
   );

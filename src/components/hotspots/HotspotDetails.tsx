@@ -17,7 +17,7 @@ import { formatDate } from '../../domain/time/formatTime';
 import { formatLength } from '../../domain/units/formatLength';
 import { formatWeight } from '../../domain/units/formatWeight';
 import type { Swim } from '../../domain/venues/swim';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useUnitSettings } from '../../hooks/useSetting';
 import { SuitableRigs } from '../rigs/SuitableRigs';
 import { Badge } from '../ui/Badge';
@@ -67,7 +67,7 @@ function describeReference(angleDeg: number, { landmark }: Swim): string {
 
 /** The body of a hotspot's card, with what the cast needs first. */
 export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: HotspotDetailsProps) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const { lengthUnit, weightUnit } = useUnitSettings();
   const { angleDeg, wraps, landmark, rodClipWraps, spodClipWraps, note } = hotspot;
   const { maxWeightKg, lastFishedAt } = record;
@@ -119,7 +119,7 @@ export function HotspotDetails({ hotspot, swim, bed, record, isExpanded }: Hotsp
           text={joinParts([
             maxWeightKg !== null && `Heaviest ${formatWeight(maxWeightKg, weightUnit)}`,
             describeFeedTotal(record, weightUnit),
-            lastFishedAt && `Last fished ${formatDate(lastFishedAt, clock.getTimestamp())}`,
+            lastFishedAt && `Last fished ${formatDate(lastFishedAt, now)}`,
           ])}
         />
         <DetailLine icon="note-text-outline" isExpanded={isExpanded} text={note} />

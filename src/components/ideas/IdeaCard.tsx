@@ -5,7 +5,7 @@ import type { IdeaWithLocation } from '../../domain/entries/searchIdeas';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatDayAndTime } from '../../domain/time/formatTime';
 import { openEntryForm } from '../../hooks/openEntryForm';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { Card } from '../ui/Card';
 import { IconTile } from '../ui/IconTile';
 import { layoutStyles, Row } from '../ui/layout';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 const MAX_LINE_COUNT = 6;
 
 export const IdeaCard = memo(function IdeaCard({ idea }: { idea: IdeaWithLocation }) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   return (
     <Card onPress={() => openEntryForm('idea', { entryId: idea.id })}>
       <Row gap="md">
@@ -24,7 +24,7 @@ export const IdeaCard = memo(function IdeaCard({ idea }: { idea: IdeaWithLocatio
             {joinParts([idea.venueName, idea.swimName]) || 'General idea'}
           </Text>
           <Text variant="secondary" color="textMuted">
-            {formatDayAndTime(idea.at, clock.getTimestamp())}
+            {formatDayAndTime(idea.at, now)}
           </Text>
         </View>
       </Row>

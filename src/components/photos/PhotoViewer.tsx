@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import type { PhotographedCatch } from '../../domain/session/listPhotographedCatches';
 import { formatDayAndTime } from '../../domain/time/formatTime';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useLayoutSize } from '../../hooks/useLayoutSize';
-import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
 import { describeFish } from '../catches/describeFish';
 import { IconButton } from '../ui/IconButton';
@@ -21,7 +21,7 @@ interface PhotoViewerProps {
 }
 
 export function PhotoViewer({ catches, initialCatchId }: PhotoViewerProps) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const weightUnit = useSetting('weightUnit');
   const { size, onLayout } = useLayoutSize();
   const [catchId, setCatchId] = useState(initialCatchId);
@@ -37,7 +37,7 @@ export function PhotoViewer({ catches, initialCatchId }: PhotoViewerProps) {
   return (
     <StackScreen
       title={title}
-      subtitle={formatDayAndTime(fishCatch.at, clock.getTimestamp())}
+      subtitle={formatDayAndTime(fishCatch.at, now)}
       footer={
         <>
           <IconButton

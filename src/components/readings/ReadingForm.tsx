@@ -9,8 +9,8 @@ import { CAST_ANGLE_STEP_DEG, CAST_DISTANCE_STEP_WRAPS } from '../../domain/read
 import { formatDayAndTime } from '../../domain/time/formatTime';
 import { createDecimalNotation } from '../../domain/units/numberNotation';
 import type { Swim } from '../../domain/venues/swim';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useDiaryForm } from '../../hooks/useDiaryForm';
-import { useServices } from '../../hooks/useServices';
 import { useStores } from '../../hooks/useStores';
 import { saveRow } from '../../services/database/rows';
 import { DeleteRowButton } from '../form/DeleteRowButton';
@@ -28,7 +28,7 @@ import { ReadingPositionCard } from './ReadingPositionCard';
 const SECONDS_NOTATION = createDecimalNotation({ symbol: 's', factor: 1, maxFractionDigits: 1 });
 
 export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim }) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const { writeDiary } = useStores();
   const form = useDiaryForm({
     schema: readingSchema,
@@ -46,7 +46,7 @@ export function ReadingForm({ reading, swim }: { reading: Reading; swim: Swim })
     <FormScreen
       form={form}
       title="Edit reading"
-      subtitle={`${formatDayAndTime(reading.createdAt, clock.getTimestamp())} · ${swim.name}`}
+      subtitle={`${formatDayAndTime(reading.createdAt, now)} · ${swim.name}`}
       headerAction={
         <DeleteRowButton form={form} tableName="readings" id={reading.id} noun="reading" />
       }

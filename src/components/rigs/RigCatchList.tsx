@@ -4,8 +4,8 @@ import { FlatList } from 'react-native';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatDate } from '../../domain/time/formatTime';
 import { openEntryForm } from '../../hooks/openEntryForm';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useServices } from '../../hooks/useServices';
 import { listRigCatches } from '../../services/database/rigRepository';
 import { CatchRow } from '../catches/CatchRow';
 import { IconTile } from '../ui/IconTile';
@@ -23,7 +23,7 @@ interface RigCatchListProps {
 }
 
 export function RigCatchList({ rigTemplateId, header }: RigCatchListProps) {
-  const now = useServices().clock.getTimestamp();
+  const now = useCurrentTimestamp();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const catches = useDiaryQuery(listRigCatches, rigTemplateId, maxCount);
   return (

@@ -4,8 +4,8 @@ import type { EntryItem } from '../../domain/session/buildTimelineItems';
 import { formatSessionDates } from '../../domain/session/formatSessionTimes';
 import { getSessionTotals } from '../../domain/session/getSessionTotals';
 import type { SessionWithLocation } from '../../domain/session/session';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useServices } from '../../hooks/useServices';
 import { getTimeline } from '../../services/database/entryRepository';
 import { listHotspots } from '../../services/database/hotspotRepository';
 import { MatchCard } from '../match/MatchCard';
@@ -23,7 +23,7 @@ import { SessionMenu } from './SessionMenu';
 import { SummaryHero } from './SummaryHero';
 
 export function SessionDetailScreen({ session }: { session: SessionWithLocation }) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const timeline = useDiaryQuery(getTimeline, session.id);
   const hotspots = useDiaryQuery(listHotspots, session.swimId);
   const [selectedItem, setSelectedItem] = useState<EntryItem | null>(null);
@@ -31,7 +31,7 @@ export function SessionDetailScreen({ session }: { session: SessionWithLocation 
   return (
     <StackScreen
       title={session.status === 'active' ? 'Session so far' : 'Session summary'}
-      subtitle={formatSessionDates(session, clock.getTimestamp())}
+      subtitle={formatSessionDates(session, now)}
       headerAction={<SessionMenu session={session} />}
       footer={<AddEntryButton sessionId={session.id} />}
     >

@@ -1,17 +1,17 @@
 import { useWatch, type Control } from 'react-hook-form';
 
 import type { SessionFormValues } from '../../domain/session/createSessionFormSchema';
-import { getSessionDurationMs } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/formatDuration';
 import {
   addMilliseconds,
+  getInstantMs,
   getLocalDate,
   MS_PER_DAY,
   MS_PER_HOUR,
   replaceWallClockTime,
   type Timestamp,
 } from '../../domain/time/timestamp';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { ChipField } from '../form/ChipField';
 import { DateTimeField } from '../form/DateTimeField';
 import { DISCIPLINE_OPTIONS } from './disciplineOptions';
@@ -33,15 +33,14 @@ export function SessionFields({
   adjustStartTime,
   adjustEndTime,
 }: SessionFieldsProps) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const { startAt, endAt } = useWatch({ control });
-  const yesterday = addMilliseconds(clock.getTimestamp(), -MS_PER_DAY);
+  const yesterday = addMilliseconds(now, -MS_PER_DAY);
   const suggestedStartAt = replaceWallClockTime(
     yesterday,
     `${getLocalDate(yesterday)}T${SUGGESTED_START_TIME}`,
   );
-  const durationMs =
-    startAt && endAt ? getSessionDurationMs({ startAt, endAt }, clock.getTimeMs()) : 0;
+  const durationMs = startAt && endAt ? getInstantMs(endAt) - getInstantMs(startAt) : 0;
   return (
     <>
       <DateTimeField

@@ -3,10 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
 import { formatMonth } from '../../domain/time/formatTime';
-import { MS_PER_MINUTE } from '../../domain/time/timestamp';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useServices } from '../../hooks/useServices';
 import { listEndedSessions } from '../../services/database/sessionRepository';
 import { Column } from '../ui/layout';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -22,8 +20,7 @@ interface SessionListProps {
 
 /** Every ended session, latest first, read from the database a page at a time. */
 export function SessionList({ header, emptyState }: SessionListProps) {
-  const { clock } = useServices();
-  const now = clock.getTimestamp(useCurrentTimeMs(MS_PER_MINUTE));
+  const now = useCurrentTimestamp();
   const [maxCount, setMaxCount] = useState(PAGE_SIZE);
   const sessions = useDiaryQuery(listEndedSessions, maxCount);
   const sectionTitles = sessions.map(({ startAt }, index) =>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { joinParts } from '../../domain/text/joinParts';
 import { formatDate } from '../../domain/time/formatTime';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useDiaryQuery } from '../../hooks/useDiaryQuery';
-import { useServices } from '../../hooks/useServices';
 import { listSwimChoices, type SwimChoice } from '../../services/database/sessionRepository';
 import { Button } from '../ui/Button';
 import { IconTile } from '../ui/IconTile';
@@ -79,8 +79,8 @@ interface SwimRowProps {
 }
 
 function SwimRow({ swim, isFirst, onPress }: SwimRowProps) {
-  const { clock } = useServices();
-  const lastDate = swim.lastStartAt && formatDate(swim.lastStartAt, clock.getTimestamp());
+  const now = useCurrentTimestamp();
+  const lastDate = swim.lastStartAt && formatDate(swim.lastStartAt, now);
   return (
     <ListRow
       aria-label={`${swim.name}, ${swim.venueName}`}

@@ -1,12 +1,10 @@
 import { formatDay } from '../../domain/time/formatTime';
-import { MS_PER_MINUTE, type LocalDate } from '../../domain/time/timestamp';
-import { useCurrentTimeMs } from '../../hooks/useCurrentTimeMs';
-import { useServices } from '../../hooks/useServices';
+import { type LocalDate } from '../../domain/time/timestamp';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { SectionHeader } from '../ui/SectionHeader';
 
 /** Follows the clock, so that "Today" becomes "Yesterday" at midnight. */
 export function DayHeader({ date }: { date: LocalDate }) {
-  const { clock } = useServices();
-  const now = clock.getTimestamp(useCurrentTimeMs(MS_PER_MINUTE));
+  const now = useCurrentTimestamp();
   return <SectionHeader title={formatDay(date, now)} />;
 }

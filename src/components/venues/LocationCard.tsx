@@ -5,7 +5,7 @@ import { joinParts } from '../../domain/text/joinParts';
 import { formatDate } from '../../domain/time/formatTime';
 import { formatWeight } from '../../domain/units/formatWeight';
 import type { SwimSummary, VenueSummary } from '../../domain/venues/venueSummary';
-import { useServices } from '../../hooks/useServices';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useSetting } from '../../hooks/useSetting';
 import { ReliefThumbnail } from '../map/ReliefThumbnail';
 import { Badge } from '../ui/Badge';
@@ -40,7 +40,7 @@ export function LocationCard({
   hasActiveSession,
   onPress,
 }: LocationCardProps) {
-  const { clock } = useServices();
+  const now = useCurrentTimestamp();
   const weightUnit = useSetting('weightUnit');
   const weightText = heaviestFishKg === null ? null : formatWeight(heaviestFishKg, weightUnit);
   const sessionText = describeLastSession();
@@ -48,7 +48,7 @@ export function LocationCard({
   function describeLastSession(): string {
     if (hasActiveSession) return 'fishing now';
     if (lastSessionAt === null) return 'no sessions yet';
-    return `last session ${formatDate(lastSessionAt, clock.getTimestamp())}`;
+    return `last session ${formatDate(lastSessionAt, now)}`;
   }
 
   return (
