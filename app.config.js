@@ -35,6 +35,7 @@ module.exports = {
       backgroundColor: BACKGROUND_COLOR,
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     'expo-router',
     'expo-sqlite',

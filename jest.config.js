@@ -16,7 +16,14 @@ function createPlatformProject(platform, otherPlatform) {
     preset: `jest-expo/${platform}`,
     testMatch: NATIVE_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.{ts,tsx}`),
     testPathIgnorePatterns: [`\\.${otherPlatform}\\.test\\.`],
-    transform: { '\\.mjs$': 'babel-jest' },
+    transform: {
+      // The preset's options, plus the flag with which Metro turns on React Compiler.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': 'babel-jest',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.ts'],
     transformIgnorePatterns,
   };

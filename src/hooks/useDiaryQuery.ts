@@ -13,6 +13,8 @@ export function useDiaryQuery<QueryArguments extends unknown[], Result>(
   query: (database: Database, ...queryArguments: QueryArguments) => Result,
   ...queryArguments: QueryArguments
 ): Result {
+  // React Compiler must not cache `query`, whose result changes with every commit.
+  'use no memo';
   const { database } = useServices();
   const key = [useFocusedRevision(), query, queryArguments];
   const [cache, setCache] = useState(() => ({ key, result: query(database, ...queryArguments) }));

@@ -28,7 +28,7 @@ export function ListRow({
   subtitle,
   leading,
   onPress,
-  trailing = onPress && <Icon name="chevron-right" color="textMuted" />,
+  trailing,
   numberOfLines,
   ...props
 }: ListRowProps) {
@@ -45,7 +45,11 @@ export function ListRow({
           </Text>
         ) : null}
       </View>
-      {trailing}
+      {trailing === undefined && onPress ? (
+        <Icon name="chevron-right" color="textMuted" />
+      ) : (
+        trailing
+      )}
     </>
   );
   if (!onPress)
