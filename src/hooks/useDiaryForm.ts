@@ -1,12 +1,14 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
+import { createStore, type StoreApi } from 'zustand';
 
 import { playSaveHaptic } from '../services/haptics';
+import { yieldToEventLoop } from '../services/yieldToEventLoop';
 import { navigateBack } from './navigateBack';
 import { useConfirmation } from './useConfirmation';
 
@@ -22,8 +24,10 @@ export interface DiaryFormOptions<Values extends FieldValues> {
   onDiscard?: () => void;
 }
 
+export type CommitStatus = 'editing' | 'committing' | 'committed' | 'failed';
+
 export interface DiaryForm<Values extends FieldValues> extends UseFormReturn<Values> {
-  hasSaveError: boolean;
+  statusStore: StoreApi<CommitStatus>;
   submitForm: () => Promise<void>;
   /** Runs another write that ends the form, such as a delete, then `leaveForm` (default: back). */
   commitAndLeave: (commitChange: () => unknown, leaveForm?: () => void) => Promise<void>;
@@ -47,12 +51,12 @@ export function useDiaryForm<Values extends FieldValues>({
     defaultValues,
     resolver: yupResolver(schema as AnyObjectSchema),
   });
-  const [hasSaveError, setHasSaveError] = useState(false);
-  const statusRef = useRef<'editing' | 'committing' | 'committed'>('editing');
+  // A store, so that handlers read the status at once and a change renders only the form's footer.
+  const [statusStore] = useState(() => createStore<CommitStatus>(() => 'editing'));
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
-    if (statusRef.current === 'committed') return navigation.dispatch(data.action);
-    if (statusRef.current === 'committing') return;
+    if (statusStore.getState() === 'committed') return navigation.dispatch(data.action);
+    if (statusStore.getState() === 'committing') return;
     requestConfirmation({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
@@ -67,17 +71,18 @@ export function useDiaryForm<Values extends FieldValues>({
   });
 
   async function commitAndLeave(commitChange: () => unknown, leaveForm = navigateBack) {
-    if (statusRef.current !== 'editing') return;
-    statusRef.current = 'committing';
+    const status = statusStore.getState();
+    if (status === 'committing' || status === 'committed') return;
+    statusStore.setState('committing');
+    // The write and the next screen's render block the thread, so the status is drawn first.
+    await yieldToEventLoop();
     try {
       await commitChange();
     } catch (error) {
       console.warn('commitChange failed', error);
-      statusRef.current = 'editing';
-      setHasSaveError(true);
-      return;
+      return statusStore.setState('failed');
     }
-    statusRef.current = 'committed';
+    statusStore.setState('committed');
     playSaveHaptic();
     leaveForm();
   }
@@ -92,7 +97,7 @@ export function useDiaryForm<Values extends FieldValues>({
     )();
   }
 
-  return { ...form, hasSaveError, submitForm, commitAndLeave };
+  return { ...form, statusStore, submitForm, commitAndLeave };
 }
 
 function createDefaultValues<Values extends FieldValues>(

@@ -29,11 +29,6 @@ async function openCatchWithPhoto() {
   return services;
 }
 
-/** `pressButton` would wait for the save, which waits for the picker. */
-async function pressSaveWithoutWaiting() {
-  await act(async () => void fireEvent.press(screen.getByRole('button', { name: 'Save' })));
-}
-
 /** Checks that the catch's photo has `expectedByte`, and is the only file in any directory. */
 function expectOnlyPhoto({ database, fileStore }, expectedByte) {
   const [{ photoPath }] = listRows(database, 'catches');
@@ -92,7 +87,7 @@ describe('picking a photo', () => {
     let resolvePick;
     services.photoPicker.pickPhoto = () => new Promise((resolve) => (resolvePick = resolve));
     await pressButton('Gallery');
-    await pressSaveWithoutWaiting();
+    await pressButton('Save');
     await act(async () => resolvePick(pickResult));
     expectOnlyPhoto(services, 1);
   });
@@ -103,7 +98,7 @@ describe('picking a photo', () => {
     let rejectPick;
     photoPicker.pickPhoto = () => new Promise((_resolve, reject) => (rejectPick = reject));
     await pressButton('Gallery');
-    await pressSaveWithoutWaiting();
+    await pressButton('Save');
     await act(async () => rejectPick(new Error('Download failed')));
     expect(screen).toHavePathname('/entries/catch');
     expect(listRows(database, 'catches')).toEqual([]);

@@ -15,7 +15,7 @@ import { getLondonTimestamp } from '../fakes/getLondonTimestamp';
 import { createTestServices, TEST_NOW } from '../support/createTestServices';
 import { SAVE_ERROR_MESSAGE } from '../support/expectedMessages';
 import { addSession } from '../support/factories';
-import { enterText, pickDateTime, pressButton } from '../support/interactions';
+import { advanceTimers, enterText, pickDateTime, pressButton } from '../support/interactions';
 
 function renderForm({ initialValues = {}, settings = {}, sessionValues = {}, clock = {} } = {}) {
   const services = createTestServices();
@@ -165,7 +165,25 @@ describe('useDiaryForm', () => {
       fireEvent.press(saveButton);
       fireEvent.press(saveButton);
     });
+    await advanceTimers(0);
     expect(onSave).toHaveBeenCalledTimes(1);
+  });
+
+  it('shows "Saving…" before onSave runs', async () => {
+    const onSave = renderForm();
+    await act(async () => {
+      fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    });
+    expect(screen.getByRole('button', { name: 'Saving…' })).toBeOnTheScreen();
+    expect(onSave).not.toHaveBeenCalled();
+  });
+
+  it('saves on a retry after a failed save', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {});
+    renderForm().mockRejectedValueOnce(new Error('database or disk is full'));
+    await pressButton('Save');
+    await pressButton('Save');
+    expect(screen).toHavePathname('/');
   });
 
   it('closes a changed form after saving', async () => {

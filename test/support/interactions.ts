@@ -2,7 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 /** Presses the control and waits for the validation and saving that it starts. */
 export async function pressControl(role, name) {
-  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
+  await act(async () => {
+    fireEvent.press(screen.getByRole(role, { name }));
+    await jest.advanceTimersByTimeAsync(0);
+  });
 }
 
 export const pressButton = (name) => pressControl('button', name);

@@ -26,17 +26,25 @@ export function ChipField<Values extends FieldValues, Value extends OptionValue>
   onValueChange,
   ...groupProps
 }: ChipFieldProps<Values, Value>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { value: selectedValue, onChange },
+    fieldState,
+  } = useController({ control, name });
 
   function selectValue(value: Value) {
-    const nextValue = isOptional && value === field.value ? null : value;
-    field.onChange(nextValue);
+    const nextValue = isOptional && value === selectedValue ? null : value;
+    onChange(nextValue);
     onValueChange?.(nextValue);
   }
 
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
-      <ChipGroup<Value> {...groupProps} label={label} value={field.value} onChange={selectValue} />
+      <ChipGroup<Value>
+        {...groupProps}
+        label={label}
+        value={selectedValue}
+        onChange={selectValue}
+      />
     </Field>
   );
 }

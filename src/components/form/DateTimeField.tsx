@@ -27,18 +27,20 @@ export function DateTimeField<Values extends FieldValues>({
   label,
   hint,
   initialPickerTime,
-  adjustTime = (timestamp) => timestamp,
+  adjustTime,
 }: DateTimeFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
-  const timestamp: Timestamp | null = field.value;
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
+  const timestamp: Timestamp | null = value;
   const wallClockTime = timestamp === null ? null : getWallClockTime(timestamp);
 
   function changeTime(nextWallClockTime: WallClockTime) {
     // Confirming the same minute must not reset the stored seconds.
     if (nextWallClockTime === wallClockTime) return;
-    field.onChange(
-      adjustTime(replaceWallClockTime(timestamp ?? initialPickerTime, nextWallClockTime)),
-    );
+    const nextTimestamp = replaceWallClockTime(timestamp ?? initialPickerTime, nextWallClockTime);
+    onChange(adjustTime ? adjustTime(nextTimestamp) : nextTimestamp);
   }
 
   return (

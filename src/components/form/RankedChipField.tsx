@@ -34,10 +34,13 @@ export function RankedChipField<Values extends FieldValues>({
   columnCount,
   expandLabel,
 }: RankedChipFieldProps<Values>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { value: selectedValue, onChange },
+    fieldState,
+  } = useController({ control, name });
   const { fontScale } = useWindowDimensions();
   const [isExpanded, setIsExpanded] = useState(false);
-  const selectedIndex = options.findIndex(({ value }) => value === field.value);
+  const selectedIndex = options.findIndex(({ value }) => value === selectedValue);
   if (!isExpanded && selectedIndex >= COLLAPSED_OPTION_COUNT) setIsExpanded(true);
   const visibleOptions = isExpanded ? options : options.slice(0, COLLAPSED_OPTION_COUNT);
   const chipStyle: ViewStyle = {
@@ -58,8 +61,8 @@ export function RankedChipField<Values extends FieldValues>({
             key={value}
             {...chipProps}
             role="radio"
-            isSelected={value === field.value}
-            onPress={() => field.onChange(value)}
+            isSelected={value === selectedValue}
+            onPress={() => onChange(value)}
             style={chipStyle}
           />
         ))}

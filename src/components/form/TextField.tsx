@@ -1,14 +1,10 @@
 import { useController, type FieldValues } from 'react-hook-form';
 
-import { normalizeText } from '../../domain/text/normalizeText';
-import { Chip } from '../ui/Chip';
-import { ChipRow } from '../ui/ChipRow';
 import { Field } from '../ui/Field';
 import { Column } from '../ui/layout';
 import { TextInput, type TextInputProps } from '../ui/TextInput';
 import type { BoundFieldProps } from './BoundFieldProps';
-
-const MAX_SUGGESTION_COUNT = 16;
+import { SuggestionChips } from './SuggestionChips';
 
 interface TextFieldProps<Values extends FieldValues>
   extends
@@ -25,7 +21,7 @@ export function TextField<Values extends FieldValues>({
   name,
   label,
   hint,
-  suggestions = [],
+  suggestions,
   onValueChange,
   ...inputProps
 }: TextFieldProps<Values>) {
@@ -53,17 +49,8 @@ export function TextField<Values extends FieldValues>({
           onBlur={onBlur}
         />
       </Field>
-      {suggestions.length > 0 && (
-        <ChipRow isScrollable>
-          {suggestions.slice(0, MAX_SUGGESTION_COUNT).map((suggestion) => (
-            <Chip
-              key={suggestion}
-              label={suggestion}
-              isSelected={normalizeText(suggestion) === normalizeText(text)}
-              onPress={() => changeText(suggestion)}
-            />
-          ))}
-        </ChipRow>
+      {suggestions && (
+        <SuggestionChips suggestions={suggestions} text={text} onSelect={changeText} />
       )}
     </Column>
   );

@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../yieldToEventLoop';
+
 export const EXPORT_STEPS = ['copyPhotos', 'writeRows', 'zip'] as const;
 export const STAGING_STEPS = ['unzip', 'validateRows', 'compareRows'] as const;
 export const RESTORE_STEPS = ['movePhotos', 'commit'] as const;
@@ -29,8 +31,7 @@ export async function startStep(
   async function reportProgress(fraction: number) {
     reportedFraction = fraction;
     onProgress({ step, fraction });
-    // Awaiting a resolved promise would not let React render; a timer yields to the event loop.
-    await new Promise<void>((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
 
   await reportProgress(0);
