@@ -3,6 +3,7 @@ import { expect, test, type Page } from '@playwright/test';
 import { captureScreen, openScreen } from '../support/captureScreen';
 import { createAnalysisSeed } from '../support/createAnalysisSeed';
 import {
+  blockDeferredComputations,
   getVisibleText,
   openTab,
   pickDateTime,
@@ -72,10 +73,7 @@ test('filters', async ({ page }) => {
 
 test('loading', async ({ page }) => {
   await openScreen(page, '/session?demo=idle');
-  // A deferred query starts in an animation frame callback, so without frames it stays pending.
-  await page.evaluate(() => {
-    window.requestAnimationFrame = () => 0;
-  });
+  await blockDeferredComputations(page);
   await openTab(page, 'Analysis');
   await captureScreen(page, 'analysis-loading');
   await expect(getVisibleText(page, 'Reading your diary…')).toBeVisible();

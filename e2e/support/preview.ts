@@ -56,3 +56,17 @@ export async function scrollToTop(locator: Locator) {
 export async function fillDisk(page: Page) {
   await page.evaluate(() => window.previewFaults.setDiskFull(true));
 }
+
+/** React schedules a transition through a MessageChannel, so without messages it stays pending. */
+export async function blockTransitions(page: Page) {
+  await page.evaluate(() => {
+    MessagePort.prototype.postMessage = () => {};
+  });
+}
+
+/** A deferred computation starts in an animation frame, so without frames it stays pending. */
+export async function blockDeferredComputations(page: Page) {
+  await page.evaluate(() => {
+    window.requestAnimationFrame = () => 0;
+  });
+}

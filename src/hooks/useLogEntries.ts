@@ -1,5 +1,6 @@
 import type { EntryDraft } from '../domain/entries/EntryDraft';
 import { getCurrentEntryTime } from '../domain/entries/entryTime';
+import type { TimelineEntry } from '../domain/entries/timeline';
 import type { Session } from '../domain/session/session';
 import { deleteEntry, saveEntry } from '../services/database/entryRepository';
 import { useServices } from './useServices';
@@ -7,8 +8,8 @@ import { useToast } from './useToast';
 import { useTryWriteDiary } from './useTryWriteDiary';
 
 /**
- * Returns `logEntries`, which saves `drafts` at the current time in one transaction.
- * With `toastMessage` it also shows a toast whose Undo deletes them.
+ * Returns `logEntries`, which saves `drafts` at the current time in one transaction and returns
+ * the saved entries. With `toastMessage` it also shows a toast whose Undo deletes them.
  */
 export function useLogEntries() {
   const { clock, createId } = useServices();
@@ -19,15 +20,9 @@ export function useLogEntries() {
     session: Session,
     drafts: readonly EntryDraft[],
     toastMessage?: string,
-  ): void {
+  ): TimelineEntry[] {
     const at = getCurrentEntryTime(session, clock.getTimestamp());
-    const entries = drafts.map((draft) => ({
-      ...draft,
-      id: createId(),
-      sessionId: session.id,
-      at,
-      sequence: 0,
-    }));
+    const entries: TimelineEntry[] = [];
 
     function deleteEntries() {
       tryWriteDiary((database) => {
@@ -36,8 +31,19 @@ export function useLogEntries() {
     }
 
     const isSaved = tryWriteDiary((database) => {
-      for (const entry of entries) saveEntry(database, entry.kind, entry);
+      for (const { kind, ...values } of drafts) {
+        const row = saveEntry(database, kind, {
+          ...values,
+          id: createId(),
+          sessionId: session.id,
+          at,
+          sequence: 0,
+        });
+        entries.push({ ...row, kind } as TimelineEntry);
+      }
     });
-    if (isSaved && toastMessage) showToast({ message: toastMessage, onUndo: deleteEntries });
+    if (!isSaved) return [];
+    if (toastMessage) showToast({ message: toastMessage, onUndo: deleteEntries });
+    return entries;
   };
 }

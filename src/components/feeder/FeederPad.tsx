@@ -2,37 +2,48 @@ import { StyleSheet } from 'react-native';
 
 import type { Timeline } from '../../domain/entries/timeline';
 import { isDuplicateCast } from '../../domain/feeder/isDuplicateCast';
-import { createTallyDraft } from '../../domain/feeder/tally';
+import { createTallyDraft, findUndoableEntry } from '../../domain/feeder/tally';
 import { listRodNumbersInUse } from '../../domain/rods/getRodState';
 import type { Session } from '../../domain/session/session';
-import { useLogEntries } from '../../hooks/useLogEntries';
 import { useServices } from '../../hooks/useServices';
 import { useSetting } from '../../hooks/useSetting';
+import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/layout';
 import { CastClock } from './CastClock';
 import { CastIntervalChip } from './CastIntervalChip';
 import { SelectedRodChip } from './SelectedRodChip';
 import { TallyPad } from './TallyPad';
-import { UndoChip } from './UndoChip';
+import { usePadTimeline } from './usePadTimeline';
 import { useSelectedRod } from './useSelectedRod';
 
+interface FeederPadProps {
+  session: Session;
+  timeline: Timeline;
+}
+
 /** The tally pad and the cast clock of an active feeder session; both act on the selected rod. */
-export function FeederPad({ session, timeline }: { session: Session; timeline: Timeline }) {
+export function FeederPad({ session, timeline: queriedTimeline }: FeederPadProps) {
   const { clock } = useServices();
-  const logEntries = useLogEntries();
+  const { timeline, logEntry, undoEntry } = usePadTimeline(session, queriedTimeline);
   const directionStyle = useSetting('isLeftHanded') && styles.mirrored;
   const { rod, castCount, selectRod } = useSelectedRod(timeline);
   const { rodNo, hotspotId } = rod;
+  const undoableEntry = findUndoableEntry(timeline);
 
   function logCast() {
     if (isDuplicateCast(rod, clock.getTimeMs())) return;
-    logEntries(session, [{ kind: 'rod', type: 'cast', rodNo, hotspotId }]);
+    logEntry({ kind: 'rod', type: 'cast', rodNo, hotspotId });
   }
 
   return (
     <Column gap="xs">
       <Row style={directionStyle}>
-        <UndoChip timeline={timeline} />
+        <Chip
+          label="Undo"
+          icon="undo"
+          disabled={undoableEntry === null}
+          onPress={() => undoableEntry && undoEntry(undoableEntry)}
+        />
         <SelectedRodChip
           session={session}
           rod={rod}
@@ -44,7 +55,7 @@ export function FeederPad({ session, timeline }: { session: Session; timeline: T
       <Row style={[styles.controls, directionStyle]}>
         <TallyPad
           timeline={timeline}
-          onTally={(species) => logEntries(session, [createTallyDraft(species, rod)])}
+          onTally={(species) => logEntry(createTallyDraft(species, rod))}
         />
         <CastClock session={session} rod={rod} castCount={castCount} onCast={logCast} />
       </Row>
