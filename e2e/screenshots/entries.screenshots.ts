@@ -1,9 +1,10 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
 import { captureScreen, openScreen } from '../support/captureScreen';
 import { createPhotoFile } from '../support/createPhotoFile';
 import {
+  blockTransitions,
   enterText,
   fillDisk,
   getButton,
@@ -61,6 +62,16 @@ async function captureFormEnd(page: Page, name: string) {
   await scrollToTop(page.getByText('Time', { exact: true }));
   await captureScreen(page, name);
 }
+
+test('loading form', async ({ page }) => {
+  await captureScreen(page, 'catch-loading', async () => {
+    await openScreen(page, '/session?demo');
+    await blockTransitions(page);
+    await pressButton(page, 'Add catch');
+  });
+
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
 
 test('new catch', async ({ page }) => {
   await openScreen(page, `/entries/catch?${ACTIVE_SESSION_QUERY}&rodNo=1`);

@@ -19,13 +19,17 @@ export async function openScreen(page: Page, url: string, seed: DiarySeed = {}) 
   await openPreview(page, url, { ...seed, settings: { appearance: 'system', ...seed.settings } });
 }
 
-/** Saves the current state to screenshots/ in both themes and sizes, and audits accessibility. */
-export async function captureScreen(page: Page, name: string) {
+/**
+ * Saves the current state to screenshots/ in both themes and sizes, and audits accessibility.
+ * `enterState` runs for each variant, for a state that cannot follow a change of variant.
+ */
+export async function captureScreen(page: Page, name: string, enterState?: () => Promise<void>) {
   const devTools = await page.context().newCDPSession(page);
   for (const { size, insets, colorScheme } of VARIANTS) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(size);
     await page.emulateMedia({ colorScheme });
+    await enterState?.();
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     const fileName = `${name}.${size.width}x${size.height}.${colorScheme}.png`;
     await page.screenshot({ path: `screenshots/${fileName}` });

@@ -39,7 +39,7 @@ export function BaitForm({ session, entry, rodNo }: EntryFormProps<'bait'>) {
   }
 
   return (
-    <EntryFormScreen form={form} kind="bait" noun="bait" session={session} entryId={entry?.id}>
+    <EntryFormScreen form={form} kind="bait" session={session} entryId={entry?.id}>
       <RodField control={control} name="rodNo" hint={getRodHint()} isOptional />
       <TextField
         control={control}

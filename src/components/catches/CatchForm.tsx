@@ -27,7 +27,6 @@ export function CatchForm({ session, entry, rodNo }: EntryFormProps<'catch'>) {
     <EntryFormScreen
       form={form}
       kind="catch"
-      noun="catch"
       session={session}
       entryId={entry?.id}
       onDeleted={leaveAfterDelete}

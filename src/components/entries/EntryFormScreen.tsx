@@ -3,18 +3,17 @@ import type { FieldPathByValue } from 'react-hook-form';
 
 import { ENTRY_TABLE_NAMES, type EntryKind } from '../../domain/entries/timeline';
 import type { SessionWithLocation } from '../../domain/session/session';
-import { joinParts } from '../../domain/text/joinParts';
 import type { Timestamp } from '../../domain/time/timestamp';
 import type { DiaryForm } from '../../hooks/useDiaryForm';
 import { DeleteRowButton } from '../form/DeleteRowButton';
 import { EntryTimeField } from '../form/EntryTimeField';
+import { ENTRY_KIND_APPEARANCES } from '../timeline/entryKinds';
 import { FormScreen } from '../ui/FormScreen';
+import { getEntryFormHeader } from './getEntryFormHeader';
 
 interface EntryFormScreenProps<Values extends { at: Timestamp }> {
   form: DiaryForm<Values>;
   kind: EntryKind;
-  /** What the angler calls the entry: "catch". */
-  noun: string;
   session: SessionWithLocation | null;
   /** Undefined for a new entry. */
   entryId: string | undefined;
@@ -27,7 +26,6 @@ interface EntryFormScreenProps<Values extends { at: Timestamp }> {
 export function EntryFormScreen<Values extends { at: Timestamp }>({
   form,
   kind,
-  noun,
   session,
   entryId,
   onDeleted,
@@ -46,15 +44,14 @@ export function EntryFormScreen<Values extends { at: Timestamp }>({
   return (
     <FormScreen
       form={form}
-      title={`${isNew ? 'New' : 'Edit'} ${noun}`}
-      subtitle={joinParts([session?.venueName, session?.swimName])}
+      {...getEntryFormHeader(kind, isNew, session)}
       headerAction={
         !isNew && (
           <DeleteRowButton
             form={form}
             tableName={ENTRY_TABLE_NAMES[kind]}
             id={entryId}
-            noun={noun}
+            noun={ENTRY_KIND_APPEARANCES[kind].noun}
             onDeleted={onDeleted}
           />
         )

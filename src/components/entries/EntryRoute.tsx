@@ -11,6 +11,7 @@ import { findSession } from '../../services/database/sessionRepository';
 import { NotFoundScreen } from '../shell/NotFoundScreen';
 import { DeferredContent } from '../ui/DeferredContent';
 import { FormSkeleton } from '../ui/FormSkeleton';
+import { getEntryFormHeader } from './getEntryFormHeader';
 
 export interface EntryFormProps<Kind extends EntryKind> {
   session: SessionWithLocation;
@@ -32,8 +33,9 @@ export function EntryRoute<Kind extends EntryKind>({ kind, renderForm }: EntryRo
   const session = useDiaryQuery(findSession, entry?.sessionId ?? params.sessionId);
   if (!session) return <NotFoundScreen />;
   const rodNo = ROD_NUMBERS.find((candidate) => String(candidate) === params.rodNo) ?? null;
+  const header = getEntryFormHeader(kind, entry === null, session);
   return (
-    <DeferredContent fallback={<FormSkeleton />}>
+    <DeferredContent fallback={<FormSkeleton {...header} />}>
       {renderForm({ session, entry, rodNo })}
     </DeferredContent>
   );

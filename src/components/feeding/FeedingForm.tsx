@@ -42,13 +42,7 @@ export function FeedingForm({ session, entry }: EntryFormProps<'feeding'>) {
   }
 
   return (
-    <EntryFormScreen
-      form={form}
-      kind="feeding"
-      noun="feeding"
-      session={session}
-      entryId={entry?.id}
-    >
+    <EntryFormScreen form={form} kind="feeding" session={session} entryId={entry?.id}>
       {!entry && lastFeeding && (
         <LastFeedingCard feeding={lastFeeding} onRepeat={() => repeatFeeding(lastFeeding)} />
       )}

@@ -20,7 +20,7 @@ export function IdeaForm({ session, entry }: IdeaFormProps) {
     onSave: (values) => writeDiary((database) => saveEntry(database, 'idea', values)),
   });
   return (
-    <EntryFormScreen form={form} kind="idea" noun="idea" session={session} entryId={entry?.id}>
+    <EntryFormScreen form={form} kind="idea" session={session} entryId={entry?.id}>
       <TextField
         control={form.control}
         name="text"

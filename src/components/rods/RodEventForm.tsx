@@ -42,7 +42,7 @@ export function RodEventForm({ session, entry, rodNo: initialRodNo }: EntryFormP
   }, [isHotspotDerived, hotspotId, setValue]);
 
   return (
-    <EntryFormScreen form={form} kind="rod" noun="rod entry" session={session} entryId={entry?.id}>
+    <EntryFormScreen form={form} kind="rod" session={session} entryId={entry?.id}>
       <ChipField control={control} name="type" label="What happened" options={TYPE_OPTIONS} />
       <RodField control={control} name="rodNo" />
       <HotspotField

@@ -4,16 +4,28 @@ import type { IconName } from '../ui/Icon';
 
 interface EntryKindAppearance {
   label: string;
+  /** What the angler calls one entry: "catch". */
+  noun: string;
   icon: IconName;
   accent: AccentName;
 }
 
 export const ENTRY_KIND_APPEARANCES: Record<EntryKind, EntryKindAppearance> = {
-  feeding: { label: 'Feeding', icon: 'grain', accent: 'primary' },
-  rig: { label: 'Rig', icon: 'hook', accent: 'primary' },
-  bait: { label: 'Bait', icon: 'circle-double', accent: 'primary' },
-  catch: { label: 'Catch', icon: 'fish', accent: 'highlight' },
-  weather: { label: 'Weather', icon: 'weather-partly-cloudy', accent: 'textMuted' },
-  idea: { label: 'Idea', icon: 'lightbulb-outline', accent: 'primary' },
-  rod: { label: 'Cast or lost fish', icon: 'arrow-top-right', accent: 'textMuted' },
+  feeding: { label: 'Feeding', noun: 'feeding', icon: 'grain', accent: 'primary' },
+  rig: { label: 'Rig', noun: 'rig entry', icon: 'hook', accent: 'primary' },
+  bait: { label: 'Bait', noun: 'bait', icon: 'circle-double', accent: 'primary' },
+  catch: { label: 'Catch', noun: 'catch', icon: 'fish', accent: 'highlight' },
+  weather: {
+    label: 'Weather',
+    noun: 'weather note',
+    icon: 'weather-partly-cloudy',
+    accent: 'textMuted',
+  },
+  idea: { label: 'Idea', noun: 'idea', icon: 'lightbulb-outline', accent: 'primary' },
+  rod: {
+    label: 'Cast or lost fish',
+    noun: 'rod entry',
+    icon: 'arrow-top-right',
+    accent: 'textMuted',
+  },
 };

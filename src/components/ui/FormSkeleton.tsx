@@ -3,18 +3,24 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 import { Column, layoutStyles } from './layout';
-import { StackScreen } from './Screen';
+import { StackScreen, type StackScreenProps } from './Screen';
 
 const FIELD_COUNT = 4;
 
 /** The loading state of a form. */
-export function FormSkeleton() {
-  const { colors } = useTheme();
+export function FormSkeleton(props: Pick<StackScreenProps, 'title' | 'subtitle'>) {
+  const colorStyle = { backgroundColor: useTheme().colors.surfaceRaised };
   return (
-    <StackScreen title="">
+    <StackScreen
+      {...props}
+      footer={<View style={[styles.control, layoutStyles.fill, colorStyle]} />}
+    >
       <Column accessible role="progressbar" aria-label="Loading" style={layoutStyles.scrollContent}>
         {Array.from({ length: FIELD_COUNT }, (_, index) => (
-          <View key={index} style={[styles.field, { backgroundColor: colors.surface }]} />
+          <Column key={index}>
+            <View style={[styles.label, colorStyle]} />
+            <View style={[styles.control, colorStyle]} />
+          </Column>
         ))}
       </Column>
     </StackScreen>
@@ -22,5 +28,6 @@ export function FormSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  field: { height: SIZES.largeTouchTarget, marginTop: SPACING.xl, borderRadius: RADII.control },
+  label: { width: '22%', height: SPACING.md, marginTop: SPACING.sm, borderRadius: RADII.pill },
+  control: { height: SIZES.largeTouchTarget, borderRadius: RADII.control },
 });

@@ -33,13 +33,7 @@ export function WeatherForm({ session, entry }: EntryFormProps<'weather'>) {
   );
 
   return (
-    <EntryFormScreen
-      form={form}
-      kind="weather"
-      noun="weather note"
-      session={session}
-      entryId={entry?.id}
-    >
+    <EntryFormScreen form={form} kind="weather" session={session} entryId={entry?.id}>
       <WeatherFields control={control} timeline={timeline} />
       <TextField
         control={control}

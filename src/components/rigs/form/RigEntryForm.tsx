@@ -31,13 +31,7 @@ export function RigEntryForm({ session, entry, rodNo }: EntryFormProps<'rig'>) {
   const typedNames = useDiaryQuery(listTypedRigNames);
   return (
     <FormProvider {...form}>
-      <EntryFormScreen
-        form={form}
-        kind="rig"
-        noun="rig entry"
-        session={session}
-        entryId={entry?.id}
-      >
+      <EntryFormScreen form={form} kind="rig" session={session} entryId={entry?.id}>
         <RodsField control={control} isMultiple={entry === null} />
         <RigTemplatePicker
           templates={templates}
