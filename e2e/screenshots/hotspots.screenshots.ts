@@ -1,10 +1,11 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 
 import { createDenseSurvey } from '../../dev/demo/createDenseSurvey';
 import { createDiaryBuilder } from '../../dev/demo/createDiaryBuilder';
 import { HOTSPOT_TYPES } from '../../src/domain/hotspots/hotspot';
 import { captureScreen, openScreen } from '../support/captureScreen';
 import {
+  blockDeferredComputations,
   enterText,
   fillDisk,
   getVisibleText,
@@ -156,4 +157,13 @@ test('features of a flat bed', async ({ page }) => {
   await openScreen(page, `/swims/${SWIM_ID}/features?demo=idle`, { diary: createFlatDiary(8) });
   await getVisibleText(page, 'No features found').waitFor();
   await captureScreen(page, 'features-none');
+});
+
+test('loading relief', async ({ page }) => {
+  await openScreen(page, '/venues/north-lake?demo');
+  await blockDeferredComputations(page);
+  await pressButton(page, /^Peg 4/);
+  await captureScreen(page, 'map-loading');
+
+  await expect(getVisibleText(page, 'Building the relief…')).toBeVisible();
 });

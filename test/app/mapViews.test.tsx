@@ -44,6 +44,14 @@ it('acceptance check 5: builds a depth-coloured mesh from 3 readings', async () 
   expect(screen.getByTestId('depth-scale')).toHaveTextContent('2.0 m4.0 m');
 });
 
+it.each([2, 3])(
+  'shows no loading state once a map of %i readings is built',
+  async (readingCount) => {
+    await openMap(readingCount);
+    expect(screen.queryByText('Building the relief…')).toBeNull();
+  },
+);
+
 it('acceptance check 5: rotates the camera on a drag', async () => {
   await openMap(3);
   expect(mockRoot.camera.position.x).toBeGreaterThan(0);

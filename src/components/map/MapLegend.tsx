@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { FONTS, GUTTER, RADII, SIZES, SPACING } from '../../constants/theme';
+import { MIN_READINGS_FOR_RELIEF } from '../../domain/relief/grid';
 import { joinParts } from '../../domain/text/joinParts';
 import { formatLength } from '../../domain/units/formatLength';
 import type { Swim } from '../../domain/venues/swim';
 import { useSetting } from '../../hooks/useSetting';
+import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from '../ui/IconButton';
 import { layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -19,6 +21,7 @@ const TEXT_PROPS = { variant: 'caption', color: 'textMuted', maxFontSizeMultipli
 
 interface MapLegendProps {
   swim: Swim;
+  readingCount: number;
   /** Omitted while there is no relief. */
   levelsM?: readonly number[];
   exaggeration?: number;
@@ -26,7 +29,8 @@ interface MapLegendProps {
 }
 
 /** The depth scale, between buttons that zoom with one hand. */
-export function MapLegend({ swim, levelsM, exaggeration, onZoom }: MapLegendProps) {
+export function MapLegend({ swim, readingCount, levelsM, exaggeration, onZoom }: MapLegendProps) {
+  const { colors } = useTheme();
   const lengthUnit = useSetting('lengthUnit');
   const ringUnit = swim.distanceMode === 'wraps' ? 'wraps' : LENGTH_UNIT_NAMES[lengthUnit];
   return (
@@ -38,6 +42,12 @@ export function MapLegend({ swim, levelsM, exaggeration, onZoom }: MapLegendProp
         onPress={() => onZoom(1 / ZOOM_STEP_FACTOR)}
       />
       <View style={layoutStyles.fill}>
+        {!levelsM && readingCount >= MIN_READINGS_FOR_RELIEF && (
+          <Row accessible aria-busy style={styles.loading}>
+            <ActivityIndicator aria-hidden color={colors.primary} />
+            <Text {...TEXT_PROPS}>Building the relief…</Text>
+          </Row>
+        )}
         {levelsM && (
           <Row accessible testID="depth-scale" style={styles.scale}>
             <Text {...TEXT_PROPS}>{formatLength(levelsM[0], lengthUnit)}</Text>
@@ -74,6 +84,7 @@ export function MapLegend({ swim, levelsM, exaggeration, onZoom }: MapLegendProp
 
 const styles = StyleSheet.create({
   legend: { height: LEGEND_HEIGHT, paddingHorizontal: GUTTER },
+  loading: { justifyContent: 'center', paddingBottom: SPACING.xs },
   scale: { padding: SPACING.xs },
   ramp: {
     flex: 1,

@@ -1,10 +1,9 @@
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { filterReliefLabels } from '../../domain/map/filterReliefLabels';
-import { getMarkerRadius } from '../../domain/map/markers';
+import { getMarkerRadius, listHullMarkers } from '../../domain/map/markers';
 import { createPerspective } from '../../domain/map/orbitCamera';
 import { projectPoint, type Projection, type Size } from '../../domain/map/viewport';
 import { applyZoom } from '../../domain/map/zoom';
@@ -49,7 +48,6 @@ function* computeBed(relief: Relief) {
 
 function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
   const { swim, readings, hotspots } = props;
-  const isFocused = useIsFocused();
   const geometry = useMapGeometry(props);
   const { mesh = null, contourMap = null } =
     useRelief(readings, swim.wrapLengthM, computeBed) ?? {};
@@ -70,9 +68,10 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
     scale,
     size,
   });
+  const hullMarkers = useMemo(() => listHullMarkers(geometry.markers), [geometry.markers]);
   const labels = filterReliefLabels(
     annotations.labels,
-    geometry.markers.map(({ point, reading }) => projection(point, reading.depthM)),
+    hullMarkers.map(({ point, reading }) => projection(point, reading.depthM)),
   );
   const markerRadius = showMarkers ? getMarkerRadius(geometry.markerSpacingM * scale) : null;
   const scene = useMemo(
@@ -96,16 +95,13 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
           aria-label={`3D relief of ${swim.name}: ${geometry.summary}`}
           style={mapStyles.container}
         >
-          {/* At most one GL context exists, because expo-gl is unstable on some Android devices. */}
-          {isFocused && (
-            <GlCanvas
-              camera={camera}
-              viewport={viewport}
-              size={size}
-              scene={scene}
-              onError={props.onGlError}
-            />
-          )}
+          <GlCanvas
+            camera={camera}
+            viewport={viewport}
+            size={size}
+            scene={scene}
+            onError={props.onGlError}
+          />
           <PinStems
             swim={swim}
             readings={readings}
@@ -118,6 +114,7 @@ function SizedReliefView({ size, ...props }: ReliefViewProps & { size: Size }) {
       </GestureDetector>
       <MapLegend
         swim={swim}
+        readingCount={readings.length}
         levelsM={mesh?.relief.levelsM}
         exaggeration={readings.length > 0 ? exaggeration : undefined}
         onZoom={zoomAboutCentre}

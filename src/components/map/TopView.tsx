@@ -115,7 +115,12 @@ function SizedTopView({ size, ...props }: TopViewProps & { size: Size }) {
           </Animated.View>
         </View>
       </GestureDetector>
-      <MapLegend swim={swim} levelsM={contourMap?.relief.levelsM} onZoom={zoomAboutCentre} />
+      <MapLegend
+        swim={swim}
+        readingCount={readings.length}
+        levelsM={contourMap?.relief.levelsM}
+        onZoom={zoomAboutCentre}
+      />
     </>
   );
 }

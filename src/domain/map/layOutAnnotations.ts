@@ -174,15 +174,17 @@ export function layOutAnnotations({
 
   const diameter = 2 * getMarkerRadius(depths.markerSpacing);
   const viewBox = { x: size.width / 2, y: size.height / 2, ...size };
-  const visibleMarkers = depths.markers
+  // Denser markers leave no free space between them, so labels may cover them.
+  const avoidedMarkers =
+    depths.markerSpacing >= MIN_SPACING_FOR_READING_DEPTHS / 2 ? depths.markers : [];
+  const visibleMarkers = avoidedMarkers
     .map(({ reading, point }) => ({
       reading,
       box: { ...projection(point, reading.depthM), width: diameter, height: diameter },
     }))
     .filter(({ box }) => isOverlapping(box, viewBox));
 
-  if (depths.markerSpacing >= MIN_SPACING_FOR_READING_DEPTHS / 2)
-    visibleMarkers.forEach(({ box }) => layout.reserveBox(box));
+  visibleMarkers.forEach(({ box }) => layout.reserveBox(box));
   if (depths.markerSpacing >= MIN_SPACING_FOR_READING_DEPTHS) {
     for (const { reading, box } of visibleMarkers) {
       const prefix = reading.sinkDurationSeconds === null ? '' : '≈';

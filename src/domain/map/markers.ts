@@ -1,10 +1,10 @@
-import { polygonArea } from 'd3-polygon';
+import { polygonArea, polygonHull } from 'd3-polygon';
 
 import { convertToPoint, type Point } from '../geometry/position';
 import { clampToRange, type Range } from '../numbers/range';
 import type { Reading } from '../readings/reading';
 import { MIN_READINGS_FOR_RELIEF } from '../relief/grid';
-import { getSurveyOutline } from '../relief/surveyArea';
+import { getSurveyOutline, type Ring } from '../relief/surveyArea';
 import { getScreenDistance, type Projection, type ScreenPoint } from './viewport';
 
 const MARKER_RADIUS_RANGE: Range = { min: 1.3, max: 6 };
@@ -18,6 +18,13 @@ export interface ReadingMarker {
 
 export function createMarkers(readings: readonly Reading[], wrapLengthM: number): ReadingMarker[] {
   return readings.map((reading) => ({ reading, point: convertToPoint(reading, wrapLengthM) }));
+}
+
+/** The markers at the vertices of the survey's convex hull. */
+export function listHullMarkers(markers: readonly ReadingMarker[]): ReadingMarker[] {
+  const vertices: Ring = markers.map(({ point }) => [point.xM, point.yM]);
+  const hullVertices = new Set(polygonHull(vertices));
+  return markers.filter((_, index) => hullVertices.has(vertices[index]));
 }
 
 /** The side of the square that each marker would have if all were spread evenly. */

@@ -1,5 +1,13 @@
 import { Canvas, type RootState } from '@react-three/fiber/native';
-import { useEffect, useLayoutEffect, useMemo, useState, type ReactNode } from 'react';
+import { useIsFocused } from 'expo-router';
+import {
+  useDeferredValue,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import type { OrbitCamera } from '../../../domain/map/orbitCamera';
@@ -22,7 +30,14 @@ interface GlCanvasProps {
 }
 
 /** Draws `scene` on demand: one frame per change, and none while idle. */
-export function GlCanvas({ camera, viewport, size, scene, onError }: GlCanvasProps) {
+export function GlCanvas(props: GlCanvasProps) {
+  // Only the focused screen has a GL context, because expo-gl is unstable on some Android devices.
+  // The change is deferred, so that creating or releasing the context does not delay a navigation.
+  const isFocused = useDeferredValue(useIsFocused(), false);
+  return isFocused && <MountedCanvas {...props} />;
+}
+
+function MountedCanvas({ camera, viewport, size, scene, onError }: GlCanvasProps) {
   const [root, setRoot] = useState<RootState | null>(null);
 
   useLayoutEffect(() => {
