@@ -1,12 +1,11 @@
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { BOTTOM_LABELS } from '../../data/labels';
 import { BOTTOM_TYPES, type BottomType } from '../../domain/readings/reading';
 import { useTheme } from '../../hooks/useTheme';
 import { playStepHaptic } from '../../services/haptics';
-import { Column, Row } from '../ui/layout';
+import { Column } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { BottomSymbol } from './BottomSymbol';
@@ -21,12 +20,7 @@ interface BottomPickerProps {
   onChange: (bottom: BottomType) => void;
 }
 
-/** Memoised, so that a stepper beside it does not redraw six SVG symbols on each step. */
-export const BottomPicker = memo(function BottomPicker({
-  value,
-  isSingleRow,
-  onChange,
-}: BottomPickerProps) {
+export function BottomPicker({ value, isSingleRow, onChange }: BottomPickerProps) {
   const { colors } = useTheme();
 
   function renderChip(bottom: BottomType) {
@@ -41,23 +35,27 @@ export const BottomPicker = memo(function BottomPicker({
           playStepHaptic();
           onChange(bottom);
         }}
-        style={[
-          styles.chip,
-          !isSingleRow && styles.wideChip,
-          {
-            backgroundColor: isSelected ? colors.primaryTint : colors.surface,
-            borderColor: isSelected ? colors.primary : colors.border,
-          },
-        ]}
+        style={styles.touchTarget}
       >
-        <BottomSymbol bottom={bottom} />
-        <Text
-          variant={isSingleRow ? 'caption' : 'bodyStrong'}
-          numberOfLines={1}
-          adjustsFontSizeToFit
+        <View
+          style={[
+            styles.chip,
+            !isSingleRow && styles.wideChip,
+            {
+              backgroundColor: isSelected ? colors.primaryTint : colors.surface,
+              borderColor: isSelected ? colors.primary : colors.border,
+            },
+          ]}
         >
-          {BOTTOM_LABELS[bottom]}
-        </Text>
+          <BottomSymbol bottom={bottom} />
+          <Text
+            variant={isSingleRow ? 'caption' : 'bodyStrong'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {BOTTOM_LABELS[bottom]}
+          </Text>
+        </View>
       </Touchable>
     );
   }
@@ -65,17 +63,19 @@ export const BottomPicker = memo(function BottomPicker({
   return (
     <Column role="radiogroup" aria-label="Bottom">
       {(isSingleRow ? SINGLE_ROW : TWO_ROWS).map((bottoms) => (
-        <Row key={bottoms[0]} gap={isSingleRow ? 'xs' : 'sm'}>
+        <View key={bottoms[0]} style={styles.row}>
           {bottoms.map(renderChip)}
-        </Row>
+        </View>
       ))}
     </Column>
   );
-});
+}
 
 const styles = StyleSheet.create({
+  // The gaps belong to the touch targets, so that six in a row are 56 dp wide on a 360 dp screen.
+  row: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  touchTarget: { flex: 1, paddingHorizontal: SPACING.xs },
   chip: {
-    flex: 1,
     minHeight: SIZES.largeTouchTarget,
     alignItems: 'center',
     justifyContent: 'center',
