@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { OverviewSection } from './OverviewSection';
@@ -16,7 +16,7 @@ const SECTION_OPTIONS = SECTIONS.map(({ label }, index) => ({ value: index, labe
 /** Only the selected section is mounted, so only its queries run. */
 export function AnalysisSections(props: SectionProps) {
   const [sectionIndex, setSectionIndex] = useState(0);
-  const { Section } = SECTIONS[sectionIndex];
+  const { Section } = SECTIONS[useDeferredValue(sectionIndex)];
   return (
     <>
       <SegmentedControl

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useDeferredDiaryQuery } from '../../hooks/useDeferredDiaryQuery';
 import { getOverview } from '../../services/analysis/getOverview';
+import { DeferredContent } from '../ui/DeferredContent';
 import { Row } from '../ui/layout';
 import { BestCard } from './BestCard';
 import { LoadingFigures } from './LoadingFigures';
@@ -28,10 +29,19 @@ export function OverviewSection({ filter, nowMs }: SectionProps) {
           filter={filter}
         />
       </Row>
-      <SessionsCard sessionCounts={sessionCounts} filter={filter} />
-      <SetupCard dimension="bait" countGroups={baitGroups} filter={filter} nowMs={nowMs} />
-      <SetupCard dimension="hotspot" countGroups={hotspotGroups} filter={filter} nowMs={nowMs} />
-      <PressureCard summary={pressure} filter={filter} />
+      <DeferredContent fallback={<LoadingFigures />}>
+        <SessionsCard sessionCounts={sessionCounts} filter={filter} />
+        <SetupCard dimension="bait" countGroups={baitGroups} filter={filter} nowMs={nowMs} />
+        <DeferredContent>
+          <SetupCard
+            dimension="hotspot"
+            countGroups={hotspotGroups}
+            filter={filter}
+            nowMs={nowMs}
+          />
+          <PressureCard summary={pressure} filter={filter} />
+        </DeferredContent>
+      </DeferredContent>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER } from '../../constants/theme';
@@ -36,6 +36,7 @@ export function SwimMap({ survey, selectedHotspot, onSelectHotspot }: SwimMapPro
   const { swim, readings } = survey;
   const lengthUnit = useSetting('lengthUnit');
   const [view, setView] = useState(useSetting('initialMapView'));
+  const shownView = useDeferredValue(view);
   const [resetCount, setResetCount] = useState(0);
   const [hasGlError, setHasGlError] = useState(false);
   const viewProps: MapViewProps = {
@@ -53,10 +54,10 @@ export function SwimMap({ survey, selectedHotspot, onSelectHotspot }: SwimMapPro
     setView(nextView);
   }
 
-  const fallBackTo2d = useCallback(() => {
+  function fallBackTo2d() {
     setHasGlError(true);
     setView('2d');
-  }, []);
+  }
 
   return (
     <View style={layoutStyles.fill}>
@@ -85,8 +86,8 @@ export function SwimMap({ survey, selectedHotspot, onSelectHotspot }: SwimMapPro
           />
         )}
       </Column>
-      {view === '3d' && <ReliefView {...viewProps} onGlError={fallBackTo2d} />}
-      {view === '2d' && (
+      {shownView === '3d' && <ReliefView {...viewProps} onGlError={fallBackTo2d} />}
+      {shownView === '2d' && (
         <TopView
           {...viewProps}
           onLongPress={(position) =>
@@ -94,7 +95,7 @@ export function SwimMap({ survey, selectedHotspot, onSelectHotspot }: SwimMapPro
           }
         />
       )}
-      {view === 'profile' && <ProfileView key={resetCount} {...viewProps} />}
+      {shownView === 'profile' && <ProfileView key={resetCount} {...viewProps} />}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../domain/numbers/range';
@@ -37,7 +37,7 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
   const panelScale = clampToRange(useWindowDimensions().fontScale, PANEL_SCALE_RANGE);
   const [selectedHotspotId, setSelectedHotspotId] = useState(initialHotspotId ?? null);
   const selectedHotspot = hotspots.find(({ id }) => id === selectedHotspotId) ?? null;
-  const closeCard = useCallback(() => setSelectedHotspotId(null), []);
+  const closeCard = () => setSelectedHotspotId(null);
   const listStyle = isCompact
     ? { minHeight: COMPACT_LIST_HEIGHT }
     : { height: PANEL_HEIGHT * panelScale };

@@ -1,5 +1,5 @@
 import { dequal } from 'dequal';
-import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
@@ -40,29 +40,29 @@ export function TimelineList({
 }: TimelineListProps) {
   const personalBestCatchIds = useDiaryQuery(listPersonalBestCatchIds, sessionId);
   const [expandedRunKeys, setExpandedRunKeys] = useState<string[]>([]);
-  const items = useMemo(
-    () => buildTimelineItems(timeline, { hotspots, personalBestCatchIds, expandedRunKeys }),
-    [timeline, hotspots, personalBestCatchIds, expandedRunKeys],
-  );
 
   // The rows mount just after the header, so that the screen opens at once.
   const areRowsShown = useDeferredValue(true, false);
-  const toggleRun = useCallback((runKey: string) => {
+  const items = areRowsShown
+    ? buildTimelineItems(timeline, { hotspots, personalBestCatchIds, expandedRunKeys })
+    : [];
+
+  function toggleRun(runKey: string) {
     setExpandedRunKeys((keys) =>
       keys.includes(runKey) ? keys.filter((key) => key !== runKey) : [...keys, runKey],
     );
-  }, []);
+  }
 
   return (
     <FlatList
       testID="timeline"
-      data={areRowsShown ? items : []}
+      data={items}
       renderItem={({ item }) => (
         <TimelineRow item={item} onEntryPress={onEntryPress} onRunPress={toggleRun} />
       )}
       windowSize={RENDER_WINDOW_SIZE}
       ListHeaderComponent={header}
-      ListEmptyComponent={items.length === 0 ? emptyState : null}
+      ListEmptyComponent={timeline.length === 0 ? emptyState : null}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import { startTransition, useEffect, useState, type ReactNode } from 'react';
 
 interface DeferredContentProps {
   /** Shown until `children` have mounted. */
@@ -6,7 +6,10 @@ interface DeferredContentProps {
   children: ReactNode;
 }
 
-/** Mounts `children` in the background, so that they do not delay the opening of their screen. */
+/** Mounts `children` in the background, after the content around them. It can be nested. */
 export function DeferredContent({ fallback = null, children }: DeferredContentProps) {
-  return useDeferredValue(true, false) ? children : fallback;
+  // useDeferredValue would not defer inside a render that is itself deferred.
+  const [isMounted, setIsMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsMounted(true)), []);
+  return isMounted ? children : fallback;
 }

@@ -7,6 +7,7 @@ import { RADII } from '../../../constants/theme';
 import { drawRig, THUMBNAIL_FORMAT } from '../../../domain/rigs/diagram/drawRig';
 import type { DrawableRig } from '../../../domain/rigs/diagram/resolveRigParts';
 import { useTheme } from '../../../hooks/useTheme';
+import { DeferredContent } from '../../ui/DeferredContent';
 import { RigPicture } from './RigPicture';
 
 interface RigThumbnailProps {
@@ -16,15 +17,21 @@ interface RigThumbnailProps {
 
 export const RigThumbnail = memo(function RigThumbnail({ rig, width }: RigThumbnailProps) {
   const palette = RIG_PALETTES[useTheme().colorScheme];
-  const { viewBox, bedFigures, layout } = drawRig(rig, THUMBNAIL_FORMAT);
   return (
     <LinearGradient
       colors={[palette.waterTop, palette.waterBottom]}
       style={[styles.thumbnail, { width }]}
     >
-      <RigPicture viewBox={viewBox} figures={[...bedFigures, ...layout.figures]} />
+      <DeferredContent>
+        <ThumbnailPicture rig={rig} />
+      </DeferredContent>
     </LinearGradient>
   );
 });
+
+function ThumbnailPicture({ rig }: { rig: DrawableRig }) {
+  const { viewBox, bedFigures, layout } = drawRig(rig, THUMBNAIL_FORMAT);
+  return <RigPicture viewBox={viewBox} figures={[...bedFigures, ...layout.figures]} />;
+}
 
 const styles = StyleSheet.create({ thumbnail: { borderRadius: RADII.tile, overflow: 'hidden' } });
