@@ -1,9 +1,8 @@
-import { memo, useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, RADII, SIZES, SPACING } from '../../constants/theme';
-import type { BottomType } from '../../domain/readings/reading';
 import { CAST_ANGLE_STEP_DEG, CAST_DISTANCE_STEP_WRAPS } from '../../domain/readings/stepScales';
 import type { Swim } from '../../domain/venues/swim';
 import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
@@ -21,15 +20,9 @@ import type { CastDraft } from './useCastEntry';
 /** Three steppers, two rows of chips and the buttons. */
 const SIX_ROW_PANEL_HEIGHT = 6 * (SIZES.largeTouchTarget + SPACING.sm);
 
-// A step renders only its own stepper.
-const MemoizedDirectionStepper = memo(DirectionStepper);
-const MemoizedDistanceStepper = memo(DistanceStepper);
-const MemoizedDepthStepper = memo(DepthStepper);
-
 interface CastPanelProps {
   swim: Swim;
   draft: CastDraft;
-  /** Must keep its identity across renders. */
   onChange: (changes: Partial<CastDraft>) => void;
   /** The bottom row of buttons. */
   children: ReactNode;
@@ -41,47 +34,36 @@ export function CastPanel({ swim, draft, onChange, children }: CastPanelProps) {
   const isCountdown = useSetting('depthEntryMode') === 'countdown';
   const gap = useIsCompactWindow() ? 'xs' : 'sm';
   const availableHeight = useWindowDimensions().height / 2 - useSafeAreaInsets().bottom;
-  const changeBottom = useCallback((bottom: BottomType) => onChange({ bottom }), [onChange]);
-  const changeDirection = useCallback((angleDeg: number) => onChange({ angleDeg }), [onChange]);
-  const changeDistance = useCallback(
-    (wraps: number) => onChange({ wraps, distanceLimit: null }),
-    [onChange],
-  );
-
   // An adjusted count-down stays approximate; a depth stepped in float mode is measured.
   const sinkDurationSeconds = isCountdown ? draft.sinkDurationSeconds : null;
-  const changeDepth = useCallback(
-    (depthM: number) => onChange({ depthM, sinkDurationSeconds, depthLimit: null }),
-    [onChange, sinkDurationSeconds],
-  );
 
   return (
     <Column gap={gap} style={[styles.panel, { borderColor: colors.border }]}>
-      <MemoizedDirectionStepper
+      <DirectionStepper
         value={draft.angleDeg}
         step={CAST_ANGLE_STEP_DEG}
-        onChange={changeDirection}
+        onChange={(angleDeg) => onChange({ angleDeg })}
       />
-      <MemoizedDistanceStepper
+      <DistanceStepper
         swim={swim}
         value={draft.wraps}
         stepWraps={CAST_DISTANCE_STEP_WRAPS}
         hint={draft.distanceLimit && formatLimitHint(draft.distanceLimit, 'distance')}
-        onChange={changeDistance}
+        onChange={(wraps) => onChange({ wraps, distanceLimit: null })}
       />
       {isCountdown && (
         <CountdownControl sinkDurationSeconds={draft.sinkDurationSeconds} onChange={onChange} />
       )}
-      <MemoizedDepthStepper
+      <DepthStepper
         value={draft.depthM}
         isApproximate={draft.sinkDurationSeconds !== null}
         hint={draft.depthLimit && formatLimitHint(draft.depthLimit, 'depth')}
-        onChange={changeDepth}
+        onChange={(depthM) => onChange({ depthM, sinkDurationSeconds, depthLimit: null })}
       />
       <BottomPicker
         value={draft.bottom}
         isSingleRow={isCountdown || availableHeight < SIX_ROW_PANEL_HEIGHT}
-        onChange={changeBottom}
+        onChange={(bottom) => onChange({ bottom })}
       />
       {children}
     </Column>

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 
 import type { PolarPosition } from '../../domain/geometry/position';
 import type { Hotspot } from '../../domain/hotspots/hotspot';
@@ -12,7 +12,6 @@ import { TopViewPreview } from '../map/TopViewPreview';
 const QUERY_DELAY_MS = 32;
 /** At this size, pins would hide the readings and compete with the next cast. */
 const NO_HOTSPOTS: readonly Hotspot[] = [];
-const MemoizedTopViewPreview = memo(TopViewPreview);
 
 interface CastPreviewProps extends PolarPosition {
   swim: Swim;
@@ -24,7 +23,7 @@ interface CastPreviewProps extends PolarPosition {
 export function CastPreview({ swim, lastReadingId, angleDeg, wraps }: CastPreviewProps) {
   const { database } = useServices();
   const [readings, setReadings] = useState<Reading[] | null>(null);
-  const target = useDeferredValue(useMemo(() => ({ angleDeg, wraps }), [angleDeg, wraps]));
+  const target = useDeferredValue({ angleDeg, wraps });
 
   useEffect(() => {
     const timeoutId = setTimeout(
@@ -35,12 +34,5 @@ export function CastPreview({ swim, lastReadingId, angleDeg, wraps }: CastPrevie
   }, [database, swim.id, lastReadingId]);
 
   if (readings === null) return null;
-  return (
-    <MemoizedTopViewPreview
-      swim={swim}
-      readings={readings}
-      hotspots={NO_HOTSPOTS}
-      target={target}
-    />
-  );
+  return <TopViewPreview swim={swim} readings={readings} hotspots={NO_HOTSPOTS} target={target} />;
 }

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 
 import type { StepResult } from '../../domain/numbers/applySteps';
 import { getNextCast, type NextCast } from '../../domain/readings/nextCast';
@@ -43,13 +43,10 @@ export function useCastEntry(swim: Swim) {
   const [draft, setDraft] = useState(() => createDraftAfter(findLastReading(database, swim.id)));
   const [redoStack, setRedoStack] = useState<readonly Reading[]>([]);
 
-  const updateDraft = useCallback(
-    (changes: Partial<CastDraft>) => {
-      cancelGuard();
-      setDraft((current) => ({ ...current, ...changes }));
-    },
-    [cancelGuard],
-  );
+  function updateDraft(changes: Partial<CastDraft>) {
+    cancelGuard();
+    setDraft((current) => ({ ...current, ...changes }));
+  }
 
   // The toast keeps this function across renders, so it reads the database rather than state.
   function undoLastReading() {

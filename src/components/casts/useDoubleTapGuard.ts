@@ -19,9 +19,9 @@ export function useDoubleTapGuard() {
     startTimeMsRef.current = clock.getTimeMs();
   }, [clock]);
 
-  const cancelGuard = useCallback(() => {
+  function cancelGuard() {
     startTimeMsRef.current = null;
-  }, []);
+  }
 
   function isGuardActive(): boolean {
     const startTimeMs = startTimeMsRef.current;
