@@ -1,5 +1,3 @@
-import { useCallback } from 'react';
-
 import { SAVE_ERROR_MESSAGE } from '../constants/messages';
 import type { Database } from '../services/database/Database';
 import { playSaveHaptic } from '../services/haptics';
@@ -13,18 +11,15 @@ import { useToast } from './useToast';
 export function useTryWriteDiary() {
   const { writeDiary } = useStores();
   const showToast = useToast();
-  return useCallback(
-    (operation: (database: Database) => unknown): boolean => {
-      try {
-        writeDiary(operation);
-      } catch (error) {
-        console.warn('writeDiary failed', error);
-        showToast({ message: SAVE_ERROR_MESSAGE, isError: true });
-        return false;
-      }
-      playSaveHaptic();
-      return true;
-    },
-    [writeDiary, showToast],
-  );
+  return function tryWriteDiary(operation: (database: Database) => unknown): boolean {
+    try {
+      writeDiary(operation);
+    } catch (error) {
+      console.warn('writeDiary failed', error);
+      showToast({ message: SAVE_ERROR_MESSAGE, isError: true });
+      return false;
+    }
+    playSaveHaptic();
+    return true;
+  };
 }

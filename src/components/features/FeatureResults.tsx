@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { ReliefFeature } from '../../domain/features/reliefFeature';
@@ -31,19 +30,15 @@ export function FeatureResults({
   const lengthUnit = useSetting('lengthUnit');
   const sampleBed = useBedSampler(readings, swim.wrapLengthM);
   // The map draws hotspots, so each feature becomes an unsaved one whose id is its index.
-  const pins = useMemo(
-    () =>
-      features.map(({ type, angleDeg, wraps }, index) =>
-        hotspotSchema.cast({
-          id: String(index),
-          swimId: swim.id,
-          label: `${index + 1}. ${FEATURE_LABELS[type]}`,
-          type: 'feature',
-          angleDeg,
-          wraps,
-        }),
-      ),
-    [features, swim.id],
+  const pins = features.map(({ type, angleDeg, wraps }, index) =>
+    hotspotSchema.cast({
+      id: String(index),
+      swimId: swim.id,
+      label: `${index + 1}. ${FEATURE_LABELS[type]}`,
+      type: 'feature',
+      angleDeg,
+      wraps,
+    }),
   );
 
   function openFeatureForm(feature: ReliefFeature) {

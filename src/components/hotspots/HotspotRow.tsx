@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { BedSampler } from '../../domain/hotspots/createBedSampler';
@@ -25,7 +24,7 @@ interface HotspotRowProps {
 export function HotspotRow({ hotspot, swim, sampleBed, style, onPress }: HotspotRowProps) {
   const lengthUnit = useSetting('lengthUnit');
   const catchCount = useDiaryQuery(countHotspotCatches, hotspot.id);
-  const bed = useMemo(() => sampleBed(hotspot), [sampleBed, hotspot]);
+  const bed = sampleBed(hotspot);
   return (
     <Card hasPadding={false} style={style}>
       <ListRow

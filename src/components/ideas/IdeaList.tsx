@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { GUTTER, SPACING } from '../../constants/theme';
@@ -11,10 +11,7 @@ import { IdeaCard } from './IdeaCard';
 export function IdeaList({ ideas }: { ideas: readonly IdeaWithLocation[] }) {
   const [searchText, setSearchText] = useState('');
   const deferredSearchText = useDeferredValue(searchText);
-  const matchingIdeas = useMemo(
-    () => searchIdeas(ideas, deferredSearchText),
-    [ideas, deferredSearchText],
-  );
+  const matchingIdeas = searchIdeas(ideas, deferredSearchText);
   return (
     <>
       <TextInput

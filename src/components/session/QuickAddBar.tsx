@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '../../constants/theme';
@@ -22,7 +21,7 @@ interface QuickAddBarProps {
   isCompact: boolean;
 }
 
-export const QuickAddBar = memo(function QuickAddBar(props: QuickAddBarProps) {
+export function QuickAddBar(props: QuickAddBarProps) {
   const isLeftHanded = useSetting('isLeftHanded');
   return (
     <View
@@ -33,7 +32,7 @@ export const QuickAddBar = memo(function QuickAddBar(props: QuickAddBarProps) {
       ))}
     </View>
   );
-});
+}
 
 function QuickAddButton({ kind, sessionId, isCompact }: QuickAddBarProps & { kind: EntryKind }) {
   const { colors } = useTheme();

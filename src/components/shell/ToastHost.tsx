@@ -1,5 +1,5 @@
 import { usePathname } from 'expo-router';
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import FlashMessage, { hideMessage, showMessage } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -18,11 +18,11 @@ export function ToastHost({ children }: { children: ReactNode }) {
   const pathname = usePathname();
   const hasUndoRef = useRef(false);
 
-  const showToast = useCallback((options: ToastOptions) => {
+  function showToast(options: ToastOptions) {
     hasUndoRef.current = options.onUndo !== undefined;
     showMessage(options);
     AccessibilityInfo.announceForAccessibility(options.message);
-  }, []);
+  }
 
   // onUndo belongs to the screen that showed the toast.
   useEffect(() => {

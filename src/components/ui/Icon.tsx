@@ -1,5 +1,4 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import { memo } from 'react';
 
 import { SIZES, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
@@ -13,7 +12,7 @@ interface IconProps {
 }
 
 /** Decorative: the enclosing control carries the accessibility label. */
-export const Icon = memo(function Icon({ name, size = SIZES.icon, color = 'text' }: IconProps) {
+export function Icon({ name, size = SIZES.icon, color = 'text' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[color]} />;
-});
+}

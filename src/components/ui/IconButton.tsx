@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RADII, SIZES, type ColorName } from '../../constants/theme';
@@ -13,13 +12,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   color?: ColorName;
 }
 
-export const IconButton = memo(function IconButton({
-  icon,
-  label,
-  color,
-  style,
-  ...props
-}: IconButtonProps) {
+export function IconButton({ icon, label, color, style, ...props }: IconButtonProps) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -34,7 +27,7 @@ export const IconButton = memo(function IconButton({
       <Icon name={icon} color={color} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: {
