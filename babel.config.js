@@ -1,1 +1,9 @@
-module.exports = { presets: ['babel-preset-expo'] };
+module.exports = {
+  presets: [
+    [
+      'babel-preset-expo',
+      // Outlining would move a callback out of its worklet, where the UI thread cannot call it.
+      { 'react-compiler': { environment: { enableFunctionOutlining: false } } },
+    ],
+  ],
+};
