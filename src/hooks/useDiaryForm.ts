@@ -44,6 +44,8 @@ export function useDiaryForm<Values extends FieldValues>({
   onSaved = navigateBack,
   onDiscard,
 }: DiaryFormOptions<Values>): DiaryForm<Values> {
+  // useForm mutates the `formState` of its result, so React Compiler would return a stale copy.
+  'use no memo';
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const [defaultValues] = useState(() => createDefaultValues(schema, initialValues));
