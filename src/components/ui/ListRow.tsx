@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
@@ -17,7 +17,7 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** Defaults to a chevron when the row is pressable; null shows nothing. */
   trailing?: ReactNode;
-  /** Limits both the title and the subtitle. */
+  /** Limits both the title and the subtitle. Larger text gets proportionally more lines. */
   numberOfLines?: number;
   onPress?: () => void;
 }
@@ -32,15 +32,17 @@ export function ListRow({
   numberOfLines,
   ...props
 }: ListRowProps) {
+  const { fontScale } = useWindowDimensions();
+  const maxLineCount = numberOfLines && Math.ceil(numberOfLines * fontScale);
   const content = (
     <>
       {leading}
       <View style={layoutStyles.fill}>
-        <Text variant="bodyStrong" numberOfLines={numberOfLines}>
+        <Text variant="bodyStrong" numberOfLines={maxLineCount}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+          <Text variant="secondary" color="textMuted" numberOfLines={maxLineCount}>
             {subtitle}
           </Text>
         ) : null}
