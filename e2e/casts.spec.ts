@@ -100,4 +100,25 @@ for (const viewport of PHONE_VIEWPORTS) {
     expect(top).toBeGreaterThanOrEqual(viewport.height / 2);
     expect(bottom).toBeLessThanOrEqual(viewport.height);
   });
+
+  test(`a bottom chip is at least 56 dp wide at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openPreview(page, EMPTY_SWIM_URL);
+    const { left, right } = await getBounds(page.getByRole('radio', { name: 'Gravel' }));
+    expect(right - left).toBeGreaterThanOrEqual(56);
+  });
+
+  test(`the save toast stays above the top view at ${viewport.width}×${viewport.height}`, async ({
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await openPreview(page, EMPTY_SWIM_URL);
+    await pressButton(page, 'Increase depth');
+    await pressButton(page, 'Save & next');
+    const { bottom } = await getBounds(getButton(page, 'Undo: Reading saved'));
+    const { top } = await getBounds(page.getByTestId('top-view-preview'));
+    expect(bottom).toBeLessThanOrEqual(top);
+  });
 }

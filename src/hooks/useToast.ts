@@ -2,10 +2,13 @@ import { createContext } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
+/** A toast with `isOverTitle` or `onUndo` closes when the route changes. */
 export interface ToastOptions {
   message: string;
   isError?: boolean;
-  /** Adds an Undo button. Such a toast closes when the route changes. */
+  /** Shows a short message over the title of a stack screen, so that it covers no content. */
+  isOverTitle?: boolean;
+  /** Adds an Undo button. */
   onUndo?: () => void;
 }
 

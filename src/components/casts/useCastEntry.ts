@@ -55,7 +55,7 @@ export function useCastEntry(swim: Swim) {
     cancelGuard();
     setDraft(createDraft(reading));
     setRedoStack((readings) => [...readings, reading]);
-    showToast({ message: 'Reading removed' });
+    showToast({ message: 'Reading removed', isOverTitle: true });
   }
 
   /** Returns false, and leaves the draft unchanged, when the swim is full or the write fails. */
@@ -73,14 +73,15 @@ export function useCastEntry(swim: Swim) {
   function saveDraft() {
     if (isGuardActive()) return;
     const reading = { ...draft, swimId: swim.id, createdAt: clock.getTimestamp() };
-    if (tryAppendReading(reading)) showToast({ message: 'Reading saved', onUndo: undoLastReading });
+    if (tryAppendReading(reading))
+      showToast({ message: 'Reading saved', isOverTitle: true, onUndo: undoLastReading });
   }
 
   function redoReading() {
     const reading = redoStack.at(-1);
     if (!reading || !tryAppendReading(reading)) return;
     setRedoStack(redoStack.slice(0, -1));
-    showToast({ message: 'Reading restored' });
+    showToast({ message: 'Reading restored', isOverTitle: true });
   }
 
   return {

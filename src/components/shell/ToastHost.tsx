@@ -13,20 +13,21 @@ import { layoutStyles, Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 
 const TOAST_DURATION_MS = 3500;
+const HEADER_PADDING = (SIZES.header - SIZES.touchTarget) / 2;
 
 export function ToastHost({ children }: { children: ReactNode }) {
   const pathname = usePathname();
-  const hasUndoRef = useRef(false);
+  const isBoundToRouteRef = useRef(false);
 
   function showToast(options: ToastOptions) {
-    hasUndoRef.current = options.onUndo !== undefined;
+    isBoundToRouteRef.current = Boolean(options.onUndo || options.isOverTitle);
     showMessage(options);
     AccessibilityInfo.announceForAccessibility(options.message);
   }
 
-  // onUndo belongs to the screen that showed the toast.
+  // onUndo and isOverTitle refer to the screen that showed the toast.
   useEffect(() => {
-    if (hasUndoRef.current) hideMessage();
+    if (isBoundToRouteRef.current) hideMessage();
   }, [pathname]);
 
   return (
@@ -42,25 +43,24 @@ export function ToastHost({ children }: { children: ReactNode }) {
   );
 }
 
-/** Sits below the header and passes touches through, except on Undo. */
-function Toast({ message: { message, isError, onUndo } }: { message: ToastOptions }) {
+/** Passes touches through, except on Undo. */
+function Toast({ message: { message, isError, isOverTitle, onUndo } }: { message: ToastOptions }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const accent = isError ? 'danger' : 'primary';
   return (
     <View
       style={[
         styles.toast,
+        isOverTitle && styles.betweenHeaderButtons,
         {
-          marginTop: insets.top + SIZES.header,
-          backgroundColor: colors[`${accent}Tint`],
-          borderColor: colors[accent],
+          marginTop: insets.top + (isOverTitle ? HEADER_PADDING : SIZES.header),
+          backgroundColor: isError ? colors.danger : colors.primary,
         },
       ]}
     >
       <Row style={styles.message}>
-        <Icon name={isError ? 'alert-circle-outline' : 'check-circle'} color={accent} />
-        <Text variant="secondaryStrong" style={layoutStyles.shrink}>
+        <Icon name={isError ? 'alert-circle-outline' : 'check-circle'} color="onPrimary" />
+        <Text variant="secondaryStrong" color="onPrimary" style={layoutStyles.shrink}>
           {message}
         </Text>
       </Row>
@@ -68,7 +68,7 @@ function Toast({ message: { message, isError, onUndo } }: { message: ToastOption
         <Button
           label="Undo"
           aria-label={`Undo: ${message}`}
-          variant="text"
+          variant="onPrimary"
           isCompact
           onPress={() => {
             hideMessage();
@@ -91,8 +91,12 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     marginHorizontal: GUTTER,
     borderRadius: RADII.sheet,
-    borderWidth: SIZES.border,
     pointerEvents: 'box-none',
+  },
+  betweenHeaderButtons: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    marginHorizontal: GUTTER + SIZES.touchTarget + SPACING.xs,
   },
   message: {
     flexShrink: 1,

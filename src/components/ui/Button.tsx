@@ -8,13 +8,14 @@ import { PrimaryGradient } from './PrimaryGradient';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text';
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'text' | 'onPrimary';
 
 const VARIANT_COLORS: Record<ButtonVariant, { foreground: ColorName; background?: ColorName }> = {
   primary: { foreground: 'onPrimary', background: 'primary' },
   secondary: { foreground: 'text', background: 'surfaceRaised' },
   danger: { foreground: 'danger', background: 'dangerTint' },
   text: { foreground: 'primary' },
+  onPrimary: { foreground: 'onPrimary' },
 };
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
