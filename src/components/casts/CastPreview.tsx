@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 
 import type { PolarPosition } from '../../domain/geometry/position';
 import type { Hotspot } from '../../domain/hotspots/hotspot';
@@ -23,7 +23,7 @@ interface CastPreviewProps extends PolarPosition {
 export function CastPreview({ swim, lastReadingId, angleDeg, wraps }: CastPreviewProps) {
   const { database } = useServices();
   const [readings, setReadings] = useState<Reading[] | null>(null);
-  const target = useDeferredValue({ angleDeg, wraps });
+  const target = useDeferredValue(useMemo(() => ({ angleDeg, wraps }), [angleDeg, wraps]));
 
   useEffect(() => {
     const timeoutId = setTimeout(

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { findDefaultProfileLine, listProfileLines } from '../../domain/profile/listProfileLines';
@@ -13,7 +13,7 @@ import { ProfileLinePicker } from './ProfileLinePicker';
 /** The side section along one direction: that of the selected hotspot, or a chosen one. */
 export function ProfileView(props: MapViewProps) {
   const { readings, hotspots, selectedHotspotId, onBackgroundPress } = props;
-  const lines = listProfileLines(readings, hotspots);
+  const lines = useMemo(() => listProfileLines(readings, hotspots), [readings, hotspots]);
   const [angleDeg, setAngleDeg] = useState<number | null>(null);
   const selectedHotspot = hotspots.find(({ id }) => id === selectedHotspotId);
   if (selectedHotspot && selectedHotspot.angleDeg !== angleDeg)

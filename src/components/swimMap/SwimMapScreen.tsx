@@ -37,7 +37,6 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
   const panelScale = clampToRange(useWindowDimensions().fontScale, PANEL_SCALE_RANGE);
   const [selectedHotspotId, setSelectedHotspotId] = useState(initialHotspotId ?? null);
   const selectedHotspot = hotspots.find(({ id }) => id === selectedHotspotId) ?? null;
-  const closeCard = () => setSelectedHotspotId(null);
   const listStyle = isCompact
     ? { minHeight: COMPACT_LIST_HEIGHT }
     : { height: PANEL_HEIGHT * panelScale };
@@ -73,7 +72,7 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
           swim={swim}
           bed={sampleBed(selectedHotspot)}
           collapsedHeight={(isCompact ? COMPACT_CARD_HEIGHT : PANEL_HEIGHT) * panelScale}
-          onClose={closeCard}
+          onClose={() => setSelectedHotspotId(null)}
         />
       )}
     </StackScreen>
