@@ -24,13 +24,18 @@ export interface DiaryFormOptions<Values extends FieldValues> {
   onDiscard?: () => void;
 }
 
-export type CommitStatus = 'editing' | 'committing' | 'committed' | 'failed';
+type PendingStatus = 'saving' | 'deleting';
+export type CommitStatus = 'editing' | PendingStatus | 'committed' | 'failed';
 
 export interface DiaryForm<Values extends FieldValues> extends UseFormReturn<Values> {
   statusStore: StoreApi<CommitStatus>;
   submitForm: () => Promise<void>;
   /** Runs another write that ends the form, such as a delete, then `leaveForm` (default: back). */
-  commitAndLeave: (commitChange: () => unknown, leaveForm?: () => void) => Promise<void>;
+  commitAndLeave: (
+    pendingStatus: PendingStatus,
+    commitChange: () => unknown,
+    leaveForm?: () => void,
+  ) => Promise<void>;
 }
 
 /**
@@ -55,10 +60,11 @@ export function useDiaryForm<Values extends FieldValues>({
   });
   // A store, so that handlers read the status at once and a change renders only the form's footer.
   const [statusStore] = useState(() => createStore<CommitStatus>(() => 'editing'));
+  const isEditable = () => ['editing', 'failed'].includes(statusStore.getState());
 
   usePreventRemove(form.formState.isDirty, ({ data }) => {
     if (statusStore.getState() === 'committed') return navigation.dispatch(data.action);
-    if (statusStore.getState() === 'committing') return;
+    if (!isEditable()) return;
     requestConfirmation({
       title: 'Discard your changes?',
       message: 'What you entered here has not been saved.',
@@ -72,10 +78,13 @@ export function useDiaryForm<Values extends FieldValues>({
     });
   });
 
-  async function commitAndLeave(commitChange: () => unknown, leaveForm = navigateBack) {
-    const status = statusStore.getState();
-    if (status === 'committing' || status === 'committed') return;
-    statusStore.setState('committing');
+  async function commitAndLeave(
+    pendingStatus: PendingStatus,
+    commitChange: () => unknown,
+    leaveForm = navigateBack,
+  ) {
+    if (!isEditable()) return;
+    statusStore.setState(pendingStatus);
     // The write and the next screen's render block the thread, so the status is drawn first.
     await yieldToEventLoop();
     try {
@@ -93,6 +102,7 @@ export function useDiaryForm<Values extends FieldValues>({
     Keyboard.dismiss();
     return form.handleSubmit((values) =>
       commitAndLeave(
+        'saving',
         () => onSave(values),
         () => onSaved(values),
       ),

@@ -45,7 +45,7 @@ export function DeleteRowButton({
       message: getMessage?.(services.database) ?? 'This cannot be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
-      onConfirm: () => form.commitAndLeave(deleteRowAndPhotos, onDeleted),
+      onConfirm: () => form.commitAndLeave('deleting', deleteRowAndPhotos, onDeleted),
     });
   }
 

@@ -26,7 +26,7 @@ export function ClearFieldsButton({ form, noun, onClear }: ClearFieldsButtonProp
           message: 'The session and all its fish stay in your diary.',
           confirmLabel: 'Remove',
           isDestructive: true,
-          onConfirm: () => form.commitAndLeave(onClear),
+          onConfirm: () => form.commitAndLeave('deleting', onClear),
         })
       }
     />

@@ -14,8 +14,9 @@ import { Notice } from './Notice';
 
 const SAVE_LABELS: Record<CommitStatus, string> = {
   editing: 'Save',
-  committing: 'Saving…',
-  committed: 'Saved',
+  saving: 'Saving…',
+  deleting: 'Deleting…',
+  committed: 'Done',
   failed: 'Save',
 };
 

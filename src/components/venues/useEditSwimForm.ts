@@ -42,7 +42,7 @@ export function useEditSwimForm(swim: Swim) {
       formatMagnitude(values.wrapLengthM, displayUnit) ===
       formatMagnitude(oldWrapLengthM, displayUnit)
     ) {
-      return form.commitAndLeave(() =>
+      return form.commitAndLeave('saving', () =>
         saveKeepingWraps({ ...values, wrapLengthM: oldWrapLengthM }),
       );
     }
@@ -53,7 +53,8 @@ export function useEditSwimForm(swim: Swim) {
 
     const change = { oldWrapLengthM, newWrapLengthM: values.wrapLengthM };
     const conversionError = getConversionError(positions, change);
-    const commitKeepingDistances = () => form.commitAndLeave(() => saveKeepingDistances(values));
+    const commitKeepingDistances = () =>
+      form.commitAndLeave('saving', () => saveKeepingDistances(values));
     if (swim.distanceMode === 'wraps') {
       return setWrapLengthPrompt({
         change,
