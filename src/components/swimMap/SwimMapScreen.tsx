@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { clampToRange } from '../../domain/numbers/range';
@@ -37,6 +37,7 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
   const panelScale = clampToRange(useWindowDimensions().fontScale, PANEL_SCALE_RANGE);
   const [selectedHotspotId, setSelectedHotspotId] = useState(initialHotspotId ?? null);
   const selectedHotspot = hotspots.find(({ id }) => id === selectedHotspotId) ?? null;
+  const closeCard = useCallback(() => setSelectedHotspotId(null), []);
   const listStyle = isCompact
     ? { minHeight: COMPACT_LIST_HEIGHT }
     : { height: PANEL_HEIGHT * panelScale };
@@ -72,7 +73,7 @@ export function SwimMapScreen({ survey, initialHotspotId }: SwimMapScreenProps) 
           swim={swim}
           bed={sampleBed(selectedHotspot)}
           collapsedHeight={(isCompact ? COMPACT_CARD_HEIGHT : PANEL_HEIGHT) * panelScale}
-          onClose={() => setSelectedHotspotId(null)}
+          onClose={closeCard}
         />
       )}
     </StackScreen>
