@@ -1,10 +1,9 @@
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { SAVE_ERROR_MESSAGE } from '../../constants/messages';
-import { GUTTER, SIZES, SPACING } from '../../constants/theme';
 import type { CommitStatus, DiaryForm } from '../../hooks/useDiaryForm';
 import { useTheme } from '../../hooks/useTheme';
 import { Button } from './Button';
@@ -28,7 +27,10 @@ export function FormFooter<Values extends FieldValues>({ form }: { form: DiaryFo
   const status = useStore(form.statusStore);
   return (
     <Column
-      style={[styles.footer, { backgroundColor: colors.background, borderColor: colors.border }]}
+      style={[
+        layoutStyles.footer,
+        { backgroundColor: colors.background, borderColor: colors.border },
+      ]}
     >
       {status === 'failed' && <Notice accent="danger" message={SAVE_ERROR_MESSAGE} />}
       {Object.keys(errors).length > 0 && (
@@ -44,7 +46,3 @@ export function FormFooter<Values extends FieldValues>({ form }: { form: DiaryFo
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, borderTopWidth: SIZES.border },
-});

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, SIZES, SPACING } from '../../constants/theme';
+import { GUTTER, SIZES } from '../../constants/theme';
 import { navigateBack } from '../../hooks/navigateBack';
 import { useTheme } from '../../hooks/useTheme';
 import { IconButton } from './IconButton';
@@ -81,7 +81,7 @@ export function StackScreen({ title, subtitle, headerAction, footer, children }:
         <View style={styles.headerAction}>{headerAction}</View>
       </Row>
       <View style={layoutStyles.fill}>{children}</View>
-      {footer && <Row style={[styles.footer, { borderColor: colors.border }]}>{footer}</Row>}
+      {footer && <Row style={[layoutStyles.footer, { borderColor: colors.border }]}>{footer}</Row>}
     </Screen>
   );
 }
@@ -89,5 +89,4 @@ export function StackScreen({ title, subtitle, headerAction, footer, children }:
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.header, paddingHorizontal: GUTTER },
   headerAction: { minWidth: SIZES.touchTarget },
-  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, borderTopWidth: SIZES.border },
 });

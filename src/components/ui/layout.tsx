@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
-import { GUTTER, SPACING, type SpacingName } from '../../constants/theme';
+import { GUTTER, SIZES, SPACING, type SpacingName } from '../../constants/theme';
 
 interface StackProps extends ViewProps {
   gap?: SpacingName;
@@ -18,6 +18,8 @@ export const layoutStyles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
+  /** The pinned buttons at the bottom of a screen. */
+  footer: { paddingHorizontal: GUTTER, paddingVertical: SPACING.sm, borderTopWidth: SIZES.border },
   /** The contentContainerStyle of a screen's ScrollView or list. */
   scrollContent: {
     flexGrow: 1,
