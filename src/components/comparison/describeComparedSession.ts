@@ -1,7 +1,7 @@
 import { getSessionDurationMs } from '../../domain/session/session';
 import { formatCount } from '../../domain/text/formatCount';
 import { formatDuration } from '../../domain/time/formatDuration';
-import { formatOptionalWeight, formatWeight } from '../../domain/units/formatWeight';
+import { formatOptionalWeight } from '../../domain/units/formatWeight';
 import type { WeightUnit } from '../../domain/units/units';
 import type { ComparedSession } from '../../services/analysis/sessionComparison';
 import { describeConditions } from './describeConditions';
@@ -36,7 +36,7 @@ export function listFigures(
     {
       label: 'Feed',
       value: feedKg,
-      text: feedKg > 0 ? formatWeight(feedKg, weightUnit) : '–',
+      text: formatOptionalWeight(feedKg || null, weightUnit),
     },
   ];
 }

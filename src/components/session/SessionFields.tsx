@@ -1,6 +1,7 @@
 import { useWatch, type Control } from 'react-hook-form';
 
 import type { SessionFormValues } from '../../domain/session/createSessionFormSchema';
+import { getSessionDurationMs } from '../../domain/session/session';
 import { formatDuration } from '../../domain/time/formatDuration';
 import {
   addMilliseconds,
@@ -40,7 +41,8 @@ export function SessionFields({
     yesterday,
     `${getLocalDate(yesterday)}T${SUGGESTED_START_TIME}`,
   );
-  const durationMs = startAt && endAt ? getInstantMs(endAt) - getInstantMs(startAt) : 0;
+  const durationMs =
+    startAt && endAt ? getSessionDurationMs({ startAt, endAt }, getInstantMs(now)) : 0;
   return (
     <>
       <DateTimeField
